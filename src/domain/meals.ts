@@ -1,0 +1,59 @@
+import { compareText, groupBy } from './collections';
+import type { ClockTime, IsoDate } from './dates';
+
+export const MEAL_KINDS = ['meal', 'supplement'] as const;
+export type MealKind = (typeof MEAL_KINDS)[number];
+
+export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+export type MealType = (typeof MEAL_TYPES)[number];
+
+export const MAX_DESCRIPTION_LENGTH = 500;
+export const MAX_DOSE_LENGTH = 100;
+
+export interface MealLog {
+  id: string;
+  date: IsoDate;
+  time: ClockTime;
+  kind: MealKind;
+  /** Null for a supplement. */
+  mealType: MealType | null;
+  /** What was eaten, or the name of the supplement. */
+  description: string;
+  dose: string | null;
+}
+
+export function suggestMealType(time: ClockTime): MealType {
+  if (time >= '04:00' && time < '11:00') return 'breakfast';
+  if (time >= '11:00' && time < '15:00') return 'lunch';
+  if (time >= '17:00' && time < '22:00') return 'dinner';
+  return 'snack';
+}
+
+export function validateDescription(description: string): 'empty' | 'too_long' | null {
+  const { length } = description.trim();
+  if (length === 0) return 'empty';
+  return length > MAX_DESCRIPTION_LENGTH ? 'too_long' : null;
+}
+
+export function isDoseTooLong(dose: string): boolean {
+  return dose.trim().length > MAX_DOSE_LENGTH;
+}
+
+export function sortMealsByTime(meals: readonly MealLog[]): MealLog[] {
+  return [...meals].sort((first, second) => compareText(first.time, second.time));
+}
+
+/** The latest distinct items of `kind`, newest first. Letter case does not distinguish items. */
+export function listRecentMeals(
+  meals: readonly MealLog[],
+  kind: MealKind,
+  maxCount: number,
+): MealLog[] {
+  const newestFirst = meals
+    .filter((meal) => meal.kind === kind)
+    .sort((first, second) => compareText(second.date + second.time, first.date + first.time));
+  const groups = groupBy(newestFirst, ({ description, dose }) =>
+    `${description}\n${dose ?? ''}`.toLowerCase(),
+  );
+  return [...groups.values()].slice(0, maxCount).flatMap((group) => group.slice(0, 1));
+}

@@ -1,0 +1,104 @@
+import type { IsoMonth } from '../domain/dates';
+import type { Damage, RecordList, RecordType } from '../domain/records';
+import type { KeyValueStorage } from '../services/keyValueStorage';
+import { formatKey, getPartitionName, type ParsedKey, type Partition } from './keys';
+import { decodePartition, encodePartition } from './partitionCodec';
+
+interface PartitionState {
+  partition: Partition;
+  status: 'readable' | 'corrupt' | 'read_failed';
+  invalidItems: unknown[];
+}
+
+/**
+ * One complete set of records under one key prefix. A key that could not be read is never
+ * overwritten: it is set aside, and its partition continues under the next revision.
+ */
+export class Generation {
+  /** The latest revision of every stored partition, by partition name. */
+  private readonly revisions = new Map<string, number>();
+  /** What reading found, by partition name. */
+  private readonly states = new Map<string, PartitionState>();
+  /** The months that had keys when the generation was opened, newest first. */
+  readonly storedMonths: readonly IsoMonth[];
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    readonly number: number,
+    storedKeys: readonly ParsedKey[],
+  ) {
+    const months = new Set<IsoMonth>();
+    for (const { generation, partitionName, month, revision } of storedKeys) {
+      if (generation !== number) continue;
+      this.revisions.set(partitionName, Math.max(revision, this.revisions.get(partitionName) ?? 0));
+      if (month !== null) months.add(month);
+    }
+    this.storedMonths = [...months].sort().reverse();
+  }
+
+  /** Returns the valid records. Never rejects: `listDamage` reports whatever is missing. */
+  async read<Type extends RecordType>(partition: Partition<Type>): Promise<RecordList<Type>> {
+    const name = getPartitionName(partition);
+    const revision = this.revisions.get(name);
+    if (revision === undefined) return [];
+
+    let text: string | null;
+    try {
+      text = await this.storage.getItem(formatKey(this.number, partition, revision));
+    } catch {
+      this.states.set(name, { partition, status: 'read_failed', invalidItems: [] });
+      return [];
+    }
+    const decoded = decodePartition(partition.type, text ?? '[]');
+    const status = decoded ? 'readable' : 'corrupt';
+    this.states.set(name, { partition, status, invalidItems: decoded?.invalidItems ?? [] });
+    return decoded?.records ?? [];
+  }
+
+  /** Replaces the partition's valid records. A stored partition must have been read. */
+  async write<Type extends RecordType>(
+    partition: Partition<Type>,
+    records: RecordList<Type>,
+  ): Promise<void> {
+    const name = getPartitionName(partition);
+    const state = this.states.get(name);
+    if (this.revisions.has(name) && (!state || state.status === 'read_failed')) {
+      throw new Error(`Partition "${name}" has not been read and must not be overwritten`);
+    }
+    const revision = (this.revisions.get(name) ?? 0) + (state?.status === 'corrupt' ? 1 : 0);
+    const invalidItems = state?.invalidItems ?? [];
+    const text = encodePartition([...invalidItems, ...records]);
+    await this.storage.setItem(formatKey(this.number, partition, revision), text);
+    this.revisions.set(name, revision);
+    this.states.set(name, { partition, status: 'readable', invalidItems });
+  }
+
+  hasReadFailed(partition: Partition): boolean {
+    return this.states.get(getPartitionName(partition))?.status === 'read_failed';
+  }
+
+  /** Leaves the partition's key untouched and continues with an empty one. */
+  async setAside(partition: Partition): Promise<void> {
+    this.states.set(getPartitionName(partition), {
+      partition,
+      status: 'corrupt',
+      invalidItems: [],
+    });
+    await this.write(partition, []);
+  }
+
+  listDamage(): Damage[] {
+    const damage: Damage[] = [];
+    for (const [name, { partition, status, invalidItems }] of this.states) {
+      if (status === 'read_failed') {
+        damage.push({ ...partition, kind: 'read_failed', recordCount: null });
+      } else if (status === 'corrupt' || this.revisions.get(name) !== 0) {
+        damage.push({ ...partition, kind: 'corrupt_key', recordCount: null });
+      }
+      if (invalidItems.length > 0) {
+        damage.push({ ...partition, kind: 'invalid_records', recordCount: invalidItems.length });
+      }
+    }
+    return damage;
+  }
+}

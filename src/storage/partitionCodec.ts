@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+
+import type { RecordMap, RecordType } from '../domain/records';
+import { parseJson } from './json';
+import { RECORD_SCHEMAS } from './recordSchemas';
+
+/** Android accepts a larger value and then cannot read it. */
+export const MAX_VALUE_BYTES = 2_000_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+export interface DecodedPartition<Type extends RecordType> {
+  records: RecordMap[Type][];
+  /** Items that fail their schema. They are written back unchanged. */
+  invalidItems: unknown[];
+}
+
+/** Returns null when `text` is not a JSON array. */
+export function decodePartition<Type extends RecordType>(
+  type: Type,
+  text: string,
+): DecodedPartition<Type> | null {
+  const items = parseJson(text);
+  if (!Array.isArray(items)) return null;
+
+  const partition: DecodedPartition<Type> = { records: [], invalidItems: [] };
+  for (const item of items as unknown[]) {
+    if (v.is(RECORD_SCHEMAS[type], item)) partition.records.push(item);
+    else partition.invalidItems.push(item);
+  }
+  return partition;
+}
+
+export function encodePartition(items: readonly unknown[]): string {
+  const text = JSON.stringify(items);
+  const mayExceedLimit = text.length * MAX_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTES;
+  if (mayExceedLimit && new TextEncoder().encode(text).length > MAX_VALUE_BYTES) {
+    throw new Error(`Encoded partition exceeds MAX_VALUE_BYTES (${MAX_VALUE_BYTES})`);
+  }
+  return text;
+}

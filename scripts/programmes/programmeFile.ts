@@ -6,7 +6,7 @@ export function getProgrammePath(level: Level): string {
   return path.join(__dirname, '../../assets/content/programmes', `${level}.json`);
 }
 
-/** Writes one day per line, so that a diff shows which days changed. */
+/** Puts one day per line, so that a diff shows which days changed. */
 export function serializeProgramme(days: readonly ProgrammeDay[]): string {
   return `[\n${days.map((day) => JSON.stringify(day)).join(',\n')}\n]\n`;
 }

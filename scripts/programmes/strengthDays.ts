@@ -1,11 +1,20 @@
 import { selectBlockOption } from './calendar';
 import { LOAD_HINTS, RESERVE_HINTS } from './loadHints';
-import type { LevelPlan, Prescription, StrengthTemplate, Week } from './types';
+import type { Intensity, LevelPlan, Prescription, StrengthTemplate, Week } from './types';
 import { getBundledExercise } from '../../src/content/exercises';
 import type { Localized } from '../../src/domain/language';
 import type { ExerciseTarget } from '../../src/domain/programme';
 
 const DELOAD_SET_FACTOR = 0.6;
+
+/** Only the first lift of a day takes the heaviest loads; the other main lifts stay a step below. */
+const SECONDARY_LIFT_INTENSITY: Record<Intensity, Intensity> = {
+  light: 'light',
+  moderate: 'moderate',
+  medium: 'medium',
+  heavy: 'medium',
+  peak: 'heavy',
+};
 
 function isTimedExercise(exerciseId: string): boolean {
   const exercise = getBundledExercise(exerciseId);
@@ -32,7 +41,7 @@ export function buildStrengthItems(
     const isTimed = isTimedExercise(exerciseId);
     return {
       exerciseId,
-      sets: week.isDeload ? Math.round(base.sets * DELOAD_SET_FACTOR) : base.sets + extraSets,
+      sets: week.isDeload ? Math.ceil(base.sets * DELOAD_SET_FACTOR) : base.sets + extraSets,
       reps: isTimed ? plan.holdSeconds : base.reps,
       loadHint: getLoadHint(isTimed, plan, week),
       restSeconds: base.restSeconds,
@@ -40,9 +49,10 @@ export function buildStrengthItems(
   }
 
   return [
-    ...template.mainLifts.map((lift) =>
-      buildTarget(lift[week.phase.cycle], plan.main[week.intensity], week.extraMainSets),
-    ),
+    ...template.mainLifts.map((lift, index) => {
+      const intensity = index === 0 ? week.intensity : SECONDARY_LIFT_INTENSITY[week.intensity];
+      return buildTarget(lift[week.phase.cycle], plan.main[intensity], week.extraMainSets);
+    }),
     ...template.assistance.map((options) =>
       buildTarget(
         selectBlockOption(options, week),

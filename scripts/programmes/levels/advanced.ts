@@ -51,7 +51,7 @@ const UPPER_BODY: StrengthTemplate = {
   ],
   accessories: [
     ['cable-face-pull', 'machine-reverse-pec-deck', 'cable-reverse-fly'],
-    ['dumbbell-incline-curl', 'cable-biceps-curl'],
+    ['cable-straight-arm-pulldown', 'dumbbell-floor-pullover'],
     ['cable-overhead-triceps-extension', 'cable-triceps-pushdown'],
   ],
 };
@@ -154,8 +154,8 @@ export const ADVANCED_PLAN: LevelPlan = {
     heavy: { sets: 4, reps: '4-5', restSeconds: 210 },
     peak: { sets: 5, reps: '2-3', restSeconds: 210 },
   },
-  assistance: { sets: 3, reps: '8-12', restSeconds: 90 },
-  accessory: { sets: 3, reps: '12-15', restSeconds: 60 },
+  assistance: { sets: 3, reps: '8-12', restSeconds: 120 },
+  accessory: { sets: 3, reps: '12-15', restSeconds: 75 },
   holdSeconds: '30-45',
   minRepsInReserve: 1,
   days: [LOWER_BODY, UPPER_BODY, CARDIO, LEGS, PUSH, PULL, { type: 'recovery' }],

@@ -98,7 +98,7 @@ const UPPER_BODY_B: StrengthTemplate = {
       foundation: 'cable-lat-pulldown',
       first: 'cable-lat-pulldown',
       endurance: 'cable-lat-pulldown',
-      second: 'chin-up',
+      second: 'cable-close-grip-pulldown',
     },
   ],
   assistance: [
@@ -146,8 +146,8 @@ export const INTERMEDIATE_PLAN: LevelPlan = {
     heavy: { sets: 4, reps: '5-6', restSeconds: 150 },
     peak: { sets: 4, reps: '3-5', restSeconds: 180 },
   },
-  assistance: { sets: 3, reps: '8-12', restSeconds: 75 },
-  accessory: { sets: 2, reps: '12-15', restSeconds: 60 },
+  assistance: { sets: 3, reps: '8-12', restSeconds: 90 },
+  accessory: { sets: 3, reps: '12-15', restSeconds: 45 },
   holdSeconds: '30-45',
   minRepsInReserve: 1,
   days: [

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '../theme';
+import { AccentContext } from './accent';
+
+/** Keeps a field's error or counter visible between the caret and the keyboard. */
+const KEYBOARD_OFFSET = 72;
+
+interface ScreenProps {
+  accent?: string;
+  header?: ReactNode;
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+  /** The open sheet, kept outside the scroll view so that it never loses a tap to it. */
+  sheet?: ReactNode;
+  /** False when the content is a list that scrolls itself and applies its own margins. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  accent = colors.primary,
+  header,
+  footer,
+  sheet,
+  isScrollable = true,
+  children,
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = footer ? Math.max(insets.bottom, spacing.md) : insets.bottom;
+
+  return (
+    <AccentContext value={accent}>
+      <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
+        {header}
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={KEYBOARD_OFFSET}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+            style={styles.content}
+            contentContainerStyle={styles.scrollContent}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={styles.content}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+        {sheet}
+      </View>
+    </AccentContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  content: { flex: 1 },
+  scrollContent: { flexGrow: 1, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm + spacing.xs,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.sm + spacing.xs,
+  },
+});

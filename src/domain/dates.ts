@@ -53,3 +53,7 @@ export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
+
+export function isSameYear(first: IsoDate, second: IsoDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
+}

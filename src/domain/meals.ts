@@ -29,16 +29,6 @@ export function suggestMealType(time: ClockTime): MealType {
   return 'snack';
 }
 
-export function validateDescription(description: string): 'empty' | 'too_long' | null {
-  const { length } = description.trim();
-  if (length === 0) return 'empty';
-  return length > MAX_DESCRIPTION_LENGTH ? 'too_long' : null;
-}
-
-export function isDoseTooLong(dose: string): boolean {
-  return dose.trim().length > MAX_DOSE_LENGTH;
-}
-
 export function sortMealsByTime(meals: readonly MealLog[]): MealLog[] {
   return [...meals].sort((first, second) => compareText(first.time, second.time));
 }

@@ -100,3 +100,14 @@ export function groupRecords(records: RecordSet): GroupedRecords {
   }
   return { undated: { settings, reminder, customExercise, bookmark, timer }, months };
 }
+
+/** The inverse of `groupRecords`, with dated records in month order. */
+export function flattenRecords({ undated, months }: GroupedRecords): RecordSet {
+  const monthRecords = Object.keys(months)
+    .sort()
+    .flatMap((month) => months[month] ?? []);
+  const datedRecords = mapKeysToValues(DATED_TYPES, (type) =>
+    monthRecords.flatMap((records): RecordList<DatedType> => records[type]),
+  );
+  return { ...undated, ...(datedRecords as DatedRecords) };
+}

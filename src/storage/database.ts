@@ -1,3 +1,6 @@
+import { Generation } from './generation';
+import { METADATA_KEY, parseKey, type Partition } from './keys';
+import { inferGeneration, readGeneration, writeGeneration } from './metadata';
 import {
   DATED_TYPES,
   type GroupedRecords,
@@ -6,9 +9,6 @@ import {
   UNDATED_TYPES,
 } from '../domain/records';
 import type { KeyValueStorage } from '../services/keyValueStorage';
-import { Generation } from './generation';
-import { METADATA_KEY, parseKey, type Partition } from './keys';
-import { inferGeneration, readGeneration, writeGeneration } from './metadata';
 
 export type ProgressListener = (fraction: number) => void;
 
@@ -16,7 +16,7 @@ export type ProgressListener = (fraction: number) => void;
 type MetadataStatus = 'current' | 'unwritten' | 'unreadable';
 
 /** Lists the non-empty partitions with settings last, as `inferGeneration` requires. */
-function listPartitions({ undated, months }: GroupedRecords) {
+export function listPartitions({ undated, months }: GroupedRecords) {
   const datedPartitions = Object.entries(months).flatMap(([month, records]) =>
     DATED_TYPES.map((type) => ({ partition: { type, month }, records: records[type] })),
   );

@@ -1,8 +1,8 @@
+import { formatKey, getPartitionName, type ParsedKey, type Partition } from './keys';
+import { decodePartition, encodePartition } from './partitionCodec';
 import type { IsoMonth } from '../domain/dates';
 import type { Damage, RecordList, RecordType } from '../domain/records';
 import type { KeyValueStorage } from '../services/keyValueStorage';
-import { formatKey, getPartitionName, type ParsedKey, type Partition } from './keys';
-import { decodePartition, encodePartition } from './partitionCodec';
 
 interface PartitionState {
   partition: Partition;

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
 import { parseJson } from './json';
 import { METADATA_KEY, type ParsedKey } from './keys';
 import { FORMAT_VERSION } from './recordSchemas';
+import type { KeyValueStorage } from '../services/keyValueStorage';
 import { createIntegerSchema } from './schemas/primitives';
 
 const newerFormatSchema = v.object({ formatVersion: createIntegerSchema(FORMAT_VERSION + 1) });

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import type { RecordMap, RecordType } from '../domain/records';
 import { parseJson } from './json';
 import { RECORD_SCHEMAS } from './recordSchemas';
+import type { RecordMap, RecordType } from '../domain/records';
 
 /** Android accepts a larger value and then cannot read it. */
 export const MAX_VALUE_BYTES = 2_000_000;
@@ -22,9 +22,10 @@ export function decodePartition<Type extends RecordType>(
   const items = parseJson(text);
   if (!Array.isArray(items)) return null;
 
+  const schema: v.GenericSchema<RecordMap[Type]> = RECORD_SCHEMAS[type];
   const partition: DecodedPartition<Type> = { records: [], invalidItems: [] };
   for (const item of items as unknown[]) {
-    if (v.is(RECORD_SCHEMAS[type], item)) partition.records.push(item);
+    if (v.is(schema, item)) partition.records.push(item);
     else partition.invalidItems.push(item);
   }
   return partition;

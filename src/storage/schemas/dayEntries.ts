@@ -1,7 +1,5 @@
 import * as v from 'valibot';
 
-import { MAX_REFLECTION_LENGTH } from '../../domain/dayEntries';
-import { READING_COUNT } from '../../domain/readings';
 import {
   createIntegerSchema,
   createTextSchema,
@@ -9,6 +7,8 @@ import {
   isoDateSchema,
   timestampSchema,
 } from './primitives';
+import { MAX_REFLECTION_LENGTH } from '../../domain/dayEntries';
+import { READING_COUNT } from '../../domain/readings';
 
 const readingIdSchema = createIntegerSchema(1, READING_COUNT);
 

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
+import { clockTimeSchema, createTextSchema, idSchema, isoDateSchema } from './primitives';
 import {
   MAX_DESCRIPTION_LENGTH,
   MAX_DOSE_LENGTH,
   MEAL_KINDS,
   MEAL_TYPES,
 } from '../../domain/meals';
-import { clockTimeSchema, createTextSchema, idSchema, isoDateSchema } from './primitives';
 
 export const mealLogSchema = v.object({
   id: idSchema,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { PRACTICE_MINUTES } from '../../domain/practices';
 import { createIntegerSchema, idSchema, isoDateSchema, timestampSchema } from './primitives';
+import { PRACTICE_MINUTES } from '../../domain/practices';
 
 export const practiceLogSchema = v.object({
   id: idSchema,

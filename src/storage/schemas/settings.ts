@@ -1,10 +1,5 @@
 import * as v from 'valibot';
 
-import { WEEKDAYS } from '../../domain/dates';
-import { LANGUAGES } from '../../domain/language';
-import { PRACTICE_MINUTES } from '../../domain/practices';
-import { LEVELS } from '../../domain/programme';
-import { MAX_LABEL_LENGTH } from '../../domain/reminders';
 import {
   clockTimeSchema,
   createTextSchema,
@@ -12,6 +7,11 @@ import {
   isoDateSchema,
   timestampSchema,
 } from './primitives';
+import { WEEKDAYS } from '../../domain/dates';
+import { LANGUAGES } from '../../domain/language';
+import { PRACTICE_MINUTES } from '../../domain/practices';
+import { LEVELS } from '../../domain/programme';
+import { MAX_LABEL_LENGTH } from '../../domain/reminders';
 
 export const settingsSchema = v.object({
   language: v.picklist(LANGUAGES),

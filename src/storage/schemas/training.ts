@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 
 import {
+  createIntegerSchema,
+  idSchema,
+  isoDateSchema,
+  localizedSchema,
+  timestampSchema,
+} from './primitives';
+import {
   EQUIPMENT_TYPES,
   MEASUREMENT_TYPES,
   MOVEMENT_PATTERNS,
@@ -8,13 +15,6 @@ import {
 } from '../../domain/exercises';
 import { LEVELS, PROGRAMME_DAY_COUNT } from '../../domain/programme';
 import { MAX_LOAD_KG, MAX_REPS, SESSION_SOURCES, SESSION_STATUSES } from '../../domain/sessions';
-import {
-  createIntegerSchema,
-  idSchema,
-  isoDateSchema,
-  localizedSchema,
-  timestampSchema,
-} from './primitives';
 
 export const exerciseTargetSchema = v.object({
   exerciseId: idSchema,

@@ -1,0 +1,29 @@
+import type { AppContext } from './appContext';
+import { watchClock } from './clock';
+import { watchReminders } from './reminders';
+import { ignoreError } from './scheduling';
+import { watchLanguage } from './settings';
+import { toIsoMonth } from '../domain/dates';
+
+/** Loads what Today needs. The rest of the history follows in the background. */
+export async function openRecords({ records, clock }: AppContext): Promise<void> {
+  await records.open(toIsoMonth(clock.getState().today));
+  if (records.state.getState().status !== 'ready') return;
+  void records
+    .loadHistory()
+    .then(() => records.removeStaleKeys())
+    .catch(ignoreError);
+}
+
+/** Starts the background work and opens storage. Returns the stop function. */
+export function startApp(app: AppContext): () => void {
+  const stopFunctions = [
+    watchClock(app.clock, app.services.appLifecycle),
+    watchLanguage(app),
+    watchReminders(app),
+  ];
+  void openRecords(app);
+  return () => {
+    for (const stopWatcher of stopFunctions) stopWatcher();
+  };
+}

@@ -1,0 +1,17 @@
+import type { AppContext } from './appContext';
+
+export function configureChannels({ services, i18n }: AppContext): Promise<void> {
+  return services.notifier.configureChannels({
+    reminders: i18n.t('notifications.reminderChannel'),
+    timer: i18n.t('notifications.timerChannel'),
+  });
+}
+
+/** Prompts where the system allows it, and resolves to whether permission is granted. */
+export async function requestNotificationPermission(app: AppContext): Promise<boolean> {
+  const permission = await configureChannels(app)
+    .then(() => app.services.notifier.requestPermission())
+    .catch(() => 'denied' as const);
+  app.notificationPermission.setState(permission);
+  return permission === 'granted';
+}

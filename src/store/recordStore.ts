@@ -1,0 +1,200 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createTaskQueue, ignoreError, yieldToEventLoop } from './scheduling';
+import type { IsoMonth } from '../domain/dates';
+import {
+  type Damage,
+  DATED_TYPES,
+  type DatedType,
+  EMPTY_DATED_RECORDS,
+  EMPTY_UNDATED_RECORDS,
+  type GroupedRecords,
+  groupRecords,
+  type RecordList,
+  type RecordSet,
+  type RecordType,
+  UNDATED_TYPES,
+  type UndatedType,
+} from '../domain/records';
+import type { KeyValueStorage } from '../services/keyValueStorage';
+import { Database, type ProgressListener } from '../storage/database';
+import type { Partition } from '../storage/keys';
+import { NewerFormatError } from '../storage/metadata';
+
+export interface RecordState extends GroupedRecords {
+  status: 'opening' | 'ready' | 'open_failed' | 'newer_format';
+  /** Stored months that are not in `months` yet, newest first. */
+  pendingMonths: readonly IsoMonth[];
+  damage: readonly Damage[];
+}
+
+/** Returning `records` itself skips the write. */
+type Updater<Type extends RecordType> = (records: RecordList<Type>) => RecordList<Type>;
+
+/**
+ * All user records. Loads and writes run one at a time, and `state` changes only after storage
+ * has acknowledged the write, so it never shows anything that a restart would lose.
+ */
+export class RecordStore {
+  readonly state = createStore<RecordState>(() => ({
+    status: 'opening',
+    undated: EMPTY_UNDATED_RECORDS,
+    months: {},
+    pendingMonths: [],
+    damage: [],
+  }));
+
+  private readonly enqueue = createTaskQueue();
+  private openDatabase: Database | null = null;
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  /** Loads the undated records and `firstMonth`. Never rejects: `status` reports the outcome. */
+  open(firstMonth: IsoMonth): Promise<void> {
+    return this.enqueue(async () => {
+      try {
+        this.openDatabase = await Database.open(this.storage);
+      } catch (error) {
+        const status = error instanceof NewerFormatError ? 'newer_format' : 'open_failed';
+        this.state.setState({ status });
+        return;
+      }
+      const undated = await this.readRecordSet(UNDATED_TYPES, null);
+      this.publish({ undated, months: {}, pendingMonths: this.database.generation.storedMonths });
+      await this.readMonth(firstMonth);
+      this.state.setState({ status: 'ready' });
+    });
+  }
+
+  loadMonth(month: IsoMonth): Promise<void> {
+    return this.enqueue(() => this.readMonth(month));
+  }
+
+  /** Loads the pending months, newest first, one month per slice. */
+  async loadHistory(): Promise<void> {
+    for (const month of this.state.getState().pendingMonths) {
+      await yieldToEventLoop();
+      await this.loadMonth(month);
+    }
+  }
+
+  updateUndated<Type extends UndatedType>(type: Type, update: Updater<Type>): Promise<void> {
+    return this.enqueue(() =>
+      this.updatePartition(
+        { type, month: null },
+        () => this.state.getState().undated[type],
+        update,
+      ),
+    );
+  }
+
+  updateMonth<Type extends DatedType>(
+    type: Type,
+    month: IsoMonth,
+    update: Updater<Type>,
+  ): Promise<void> {
+    return this.enqueue(async () => {
+      // Stops work that was in flight during an erase from writing into the empty app.
+      if (this.state.getState().undated.settings.length === 0) {
+        throw new Error(`Cannot write ${type} for ${month}: no settings record exists`);
+      }
+      await this.readMonth(month);
+      const getRecords = () => (this.state.getState().months[month] ?? EMPTY_DATED_RECORDS)[type];
+      await this.updatePartition({ type, month }, getRecords, update);
+    });
+  }
+
+  /** Replaces every record. A rejection or a kill leaves either all old or all new records. */
+  replaceAll(records: RecordSet, onProgress?: ProgressListener): Promise<void> {
+    return this.enqueue(async () => {
+      const groupedRecords = groupRecords(records);
+      await this.database.replaceAll(groupedRecords, onProgress);
+      this.publish({ ...groupedRecords, pendingMonths: [] });
+      await this.database.removeStaleKeys().catch(ignoreError);
+    });
+  }
+
+  removeStaleKeys(): Promise<void> {
+    return this.enqueue(() => this.database.removeStaleKeys());
+  }
+
+  retryFailedReads(): Promise<void> {
+    return this.enqueue(async () => {
+      for (const partition of this.listFailedReads()) await this.rereadPartition(partition);
+    });
+  }
+
+  /** Gives up on the keys whose read fails, so that their partitions accept writes again. */
+  setAsideFailedReads(): Promise<void> {
+    return this.enqueue(async () => {
+      for (const partition of this.listFailedReads()) {
+        await this.database.generation.setAside(partition);
+        this.publishPartition(partition, []);
+      }
+    });
+  }
+
+  private get database(): Database {
+    if (!this.openDatabase) throw new Error('RecordStore.open has not succeeded');
+    return this.openDatabase;
+  }
+
+  private listFailedReads(): Partition[] {
+    return this.state
+      .getState()
+      .damage.filter(({ kind }) => kind === 'read_failed')
+      .map(({ type, month }) => ({ type, month }));
+  }
+
+  private async updatePartition<Type extends RecordType>(
+    partition: Partition<Type>,
+    getRecords: () => RecordList<Type>,
+    update: Updater<Type>,
+  ): Promise<void> {
+    if (this.database.generation.hasReadFailed(partition)) await this.rereadPartition(partition);
+    const records = getRecords();
+    const updatedRecords = update(records);
+    if (updatedRecords === records) return;
+    await this.database.write(partition, updatedRecords);
+    this.publishPartition(partition, updatedRecords);
+  }
+
+  private async rereadPartition(partition: Partition): Promise<void> {
+    this.publishPartition(partition, await this.database.generation.read(partition));
+  }
+
+  private async readMonth(month: IsoMonth): Promise<void> {
+    const { months, pendingMonths } = this.state.getState();
+    if (!pendingMonths.includes(month)) return;
+    this.publish({
+      months: { ...months, [month]: await this.readRecordSet(DATED_TYPES, month) },
+      pendingMonths: pendingMonths.filter((pendingMonth) => pendingMonth !== month),
+    });
+  }
+
+  private async readRecordSet<Type extends RecordType>(
+    types: readonly Type[],
+    month: IsoMonth | null,
+  ): Promise<RecordSet<Type>> {
+    const entries = await Promise.all(
+      types.map(async (type) => [type, await this.database.generation.read({ type, month })]),
+    );
+    return Object.fromEntries(entries) as RecordSet<Type>;
+  }
+
+  private publishPartition({ type, month }: Partition, records: RecordList<RecordType>): void {
+    const { undated, months } = this.state.getState();
+    if (month === null) {
+      this.publish({ undated: { ...undated, [type]: records } });
+    } else {
+      const monthRecords = { ...(months[month] ?? EMPTY_DATED_RECORDS), [type]: records };
+      this.publish({ months: { ...months, [month]: monthRecords } });
+    }
+  }
+
+  private publish(changes: Partial<RecordState>): void {
+    const damage = this.database.generation.listDamage();
+    const isStillUndamaged = damage.length === 0 && this.state.getState().damage.length === 0;
+    this.state.setState(isStillUndamaged ? changes : { ...changes, damage });
+  }
+}

@@ -1,0 +1,3 @@
+import { registerDevApp } from './registerDevApp';
+
+registerDevApp();

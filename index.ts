@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { appLifecycle } from './src/adapters/appLifecycle';
+import { createFeedback } from './src/adapters/feedback';
+import { fileExchange } from './src/adapters/fileExchange';
+import { NativeDateTimePicker } from './src/adapters/NativeDateTimePicker';
+import { createNotifier } from './src/adapters/notifier';
+import { systemSettings } from './src/adapters/systemSettings';
+import { registerApp } from './src/registerApp';
+
+registerApp({
+  storage: AsyncStorage,
+  notifier: createNotifier(),
+  appLifecycle,
+  feedback: createFeedback(),
+  fileExchange,
+  systemSettings,
+  DateTimePicker: NativeDateTimePicker,
+  createId: randomUUID,
+});

@@ -1,0 +1,37 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileExchange } from '../services/fileExchange';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** Where expo-document-picker copies a picked file. */
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+
+export const fileExchange: FileExchange = {
+  async shareFile({ name, mimeType, text }) {
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async pickFile() {
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return {
+      name: asset.name,
+      sizeBytes: file.size,
+      readText: async () => new TextDecoder().decode(await file.bytes()),
+    };
+  },
+
+  deleteCachedFiles() {
+    for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+    return Promise.resolve();
+  },
+};

@@ -1,0 +1,1 @@
+export { MindScreen as default } from '../../../src/screens/mind/MindScreen';

@@ -1,0 +1,3 @@
+export { MainLayout as default } from '../../src/screens/root/MainLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

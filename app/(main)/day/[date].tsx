@@ -1,0 +1,1 @@
+export { PastDayScreen as default } from '../../../src/screens/today/PastDayScreen';

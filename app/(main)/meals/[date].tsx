@@ -1,0 +1,1 @@
+export { MealLogScreen as default } from '../../../src/screens/meals/MealLogScreen';

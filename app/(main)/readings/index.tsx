@@ -1,0 +1,1 @@
+export { AllReadingsScreen as default } from '../../../src/screens/readings/AllReadingsScreen';

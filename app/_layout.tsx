@@ -1,0 +1,2 @@
+export { RootLayout as default } from '../src/screens/root/RootLayout';
+export { CrashScreen as ErrorBoundary } from '../src/screens/errors/CrashScreen';

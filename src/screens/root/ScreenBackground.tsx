@@ -1,0 +1,24 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Backdrop } from '../../components/Backdrop';
+import { useHour, useIsForeground } from '../../hooks/useClock';
+import { colors } from '../../theme';
+
+/** Makes a stack screen opaque, so it covers the previous one as it slides in. */
+export function ScreenBackground({ children }: { children: ReactNode }) {
+  const hour = useHour();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  return (
+    <View style={styles.background}>
+      <Backdrop hour={hour} isAnimated={isFocused && isForeground} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { flex: 1, backgroundColor: colors.background },
+});

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TABS } from './tabs';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, sizes, spacing } from '../../theme';
+
+interface TabBarProps {
+  selectedIndex: number;
+  bottomInset: number;
+  onSelect: (routeName: string) => void;
+}
+
+export function TabBar({ selectedIndex, bottomInset, onSelect }: TabBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottomInset, spacing.sm) }]}>
+      {TABS.map(({ routeName, labelKey, icon }, index) => {
+        const isSelected = index === selectedIndex;
+        const color = isSelected ? colors.primary : colors.textTertiary;
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(routeName)}
+            style={styles.tab}
+          >
+            <Icon icon={icon} color={color} />
+            <Text variant="tab" color={color} maxFontSizeMultiplier={1}>
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,83 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { useApp } from '../../hooks/useApp';
+import { dismissToast } from '../../store/toast';
+import { colors, durations, radii, sizes, spacing } from '../../theme';
+
+const TOAST_DURATION_MS = 8000;
+/** Clears the tab bar and a footer of two stacked buttons. */
+const BOTTOM_OFFSET = 140;
+
+export function ToastHost() {
+  const { t } = useTranslation();
+  const app = useApp();
+  const insets = useSafeAreaInsets();
+  const toast = useStore(app.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.isError) return;
+    const timeout = setTimeout(() => dismissToast(app), TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [app, toast]);
+
+  if (!toast) return null;
+  const { message, action, isError } = toast;
+
+  function runAction() {
+    dismissToast(app);
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Animated.View entering={FadeInDown.duration(durations.normal)} style={styles.toast}>
+        <View style={styles.content}>
+          <Text
+            role="alert"
+            variant="caption"
+            color={isError ? colors.error : colors.textPrimary}
+            style={styles.message}
+          >
+            {message}
+          </Text>
+          {action && <TextButton label={action.label} color={colors.primary} onPress={runAction} />}
+        </View>
+        <IconButton icon={X} label={t('common.dismiss')} onPress={() => dismissToast(app)} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.cardStroke,
+    backgroundColor: colors.toastBackground,
+  },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  message: { flexGrow: 1, paddingLeft: spacing.sm + spacing.xs, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,87 @@
+import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DayTasks } from './DayTasks';
+import { LateReflectionRow } from './LateReflectionRow';
+import { ReadingCard } from './ReadingCard';
+import { Header } from '../../components/Header';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { TextButton } from '../../components/TextButton';
+import { type IsoDate, isSameYear, shiftDate } from '../../domain/dates';
+import { useToday } from '../../hooks/useClock';
+import { useLoadedDay } from '../../hooks/useRecords';
+import { joinDetails } from '../../i18n/formatters';
+import { useFormatter } from '../../i18n/useFormatter';
+import { colors, spacing } from '../../theme';
+
+interface DayScreenProps {
+  date: IsoDate;
+  hasBackButton?: boolean;
+  /** Shown above the reading. */
+  notice?: ReactNode;
+  onDateChange: (date: IsoDate) => void;
+}
+
+export function DayScreen({ date, hasBackButton, notice, onDateChange }: DayScreenProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const isLoaded = useLoadedDay(date);
+  const isToday = date === today;
+
+  const header = (
+    <Header
+      hasBackButton={hasBackButton}
+      eyebrow={joinDetails(
+        isToday && t('common.today'),
+        date === shiftDate(today, -1) && t('common.yesterday'),
+        formatDate(date, 'weekday'),
+        !isSameYear(date, today) && date.slice(0, 4),
+      )}
+      title={formatDate(date, 'dayMonth')}
+      stepper={{
+        previous: {
+          label: t('today.previousDay'),
+          onPress: () => onDateChange(shiftDate(date, -1)),
+        },
+        next: {
+          label: t('today.nextDay'),
+          onPress: () => onDateChange(shiftDate(date, 1)),
+          isDisabled: isToday,
+        },
+      }}
+    />
+  );
+  const footer = !isToday && (
+    <TextButton
+      icon={CornerUpRight}
+      label={t('today.backToToday')}
+      color={colors.primary}
+      onPress={() => onDateChange(today)}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {isLoaded ? (
+        <View key={date} style={styles.day}>
+          {notice}
+          <ReadingCard date={date} />
+          <View>
+            <DayTasks date={date} />
+            {isToday && <LateReflectionRow yesterday={shiftDate(today, -1)} />}
+          </View>
+        </View>
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { gap: spacing.sm },
+});

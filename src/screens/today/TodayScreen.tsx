@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+
+import { DayScreen } from './DayScreen';
+import { useToday } from '../../hooks/useClock';
+import { useDateParam } from '../../hooks/useDateParam';
+
+/** Without a `date` parameter the tab shows today, and follows it past midnight. */
+export function TodayScreen() {
+  const today = useToday();
+  const date = useDateParam() ?? today;
+  return (
+    <DayScreen
+      date={date}
+      onDateChange={(newDate) => router.setParams({ date: newDate === today ? '' : newDate })}
+    />
+  );
+}

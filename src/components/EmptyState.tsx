@@ -22,7 +22,11 @@ export function EmptyState({ icon, message, action }: EmptyStateProps) {
       <Text color={colors.textSecondary} isCentered style={styles.message}>
         {message}
       </Text>
-      {action && <Button variant="outline" {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="outline" {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -46,4 +50,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.cardFill,
   },
   message: { paddingHorizontal: spacing.md },
+  action: { minWidth: 200, maxWidth: '100%' },
 });

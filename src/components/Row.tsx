@@ -42,7 +42,7 @@ export function Row({
             {label}
           </Text>
         )}
-        <Text variant="subheading" numberOfLines={maxLines}>
+        <Text variant="subheading" numberOfLines={maxLines} maxFontSizeMultiplier={1.6}>
           {title}
         </Text>
         {subtitle && (

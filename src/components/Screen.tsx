@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,9 @@ import { AccentContext } from './accent';
 
 /** Keeps a field's error or counter visible between the caret and the keyboard. */
 const KEYBOARD_OFFSET = 72;
+
+/** Drawn over the bottom of the content, which keeps it clear of the footer and the tab bar. */
+export const ToastSlotContext = createContext<ReactNode>(null);
 
 interface ScreenProps {
   accent?: string;
@@ -29,6 +32,7 @@ export function Screen({
   isScrollable = true,
   children,
 }: ScreenProps) {
+  const toast = use(ToastSlotContext);
   const insets = useSafeAreaInsets();
   const paddingBottom = footer ? Math.max(insets.bottom, spacing.md) : insets.bottom;
 
@@ -36,19 +40,22 @@ export function Screen({
     <AccentContext value={accent}>
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
         {header}
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={KEYBOARD_OFFSET}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="interactive"
-            style={styles.content}
-            contentContainerStyle={styles.scrollContent}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <View style={styles.content}>{children}</View>
-        )}
+        <View style={styles.content}>
+          {isScrollable ? (
+            <KeyboardAwareScrollView
+              bottomOffset={KEYBOARD_OFFSET}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
+              style={styles.content}
+              contentContainerStyle={styles.scrollContent}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          ) : (
+            children
+          )}
+          {toast}
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
         {sheet}
       </View>

@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../theme';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 import type { SheetController } from './useSheet';
@@ -89,14 +90,7 @@ export function Sheet({
             isDisabled={isLocked}
           />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.body}
-          onContentSizeChange={(_width, height) => setBodyHeight(height)}
-        >
-          {children}
-        </ScrollView>
+        <SheetBody onContentHeightChange={setBodyHeight}>{children}</SheetBody>
         <View
           style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -117,7 +111,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm + spacing.xs,
   },
   title: { flex: 1 },
-  body: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
   footer: {
     gap: spacing.sm + spacing.xs,
     paddingHorizontal: sizes.screenMargin,

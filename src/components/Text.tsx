@@ -20,6 +20,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      android_hyphenationFrequency="normal"
       {...props}
       style={[typography[variant], styles.text, { color }, isCentered && styles.centered, style]}
     />

@@ -54,5 +54,5 @@ export function ReadingRow({ reading, isBookmarked }: ReadingRowProps) {
 }
 
 const styles = StyleSheet.create({
-  number: { width: 26, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  number: { width: 28, textAlign: 'center' },
 });

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   indicator: {
     // A fixed height for "Saved", so that the text does not move when it appears.
     minHeight: spacing.xl,
+    justifyContent: 'center',
     marginTop: -spacing.sm - spacing.xs,
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.sm,

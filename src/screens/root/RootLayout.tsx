@@ -4,7 +4,6 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
-import { ToastHost } from './ToastHost';
 import { useRecords } from '../../hooks/useRecords';
 import { colors } from '../../theme';
 import { fontAssets } from '../../theme/fontAssets';
@@ -33,7 +32,6 @@ export function RootLayout() {
       ) : (
         <StorageErrorScreen status={status} />
       )}
-      <ToastHost />
     </ThemeProvider>
   );
 }

@@ -3,8 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Backdrop } from '../../components/Backdrop';
+import { ToastSlotContext } from '../../components/Screen';
 import { useHour, useIsForeground } from '../../hooks/useClock';
 import { colors } from '../../theme';
+import { ToastHost } from './ToastHost';
+
+const toastHost = <ToastHost />;
 
 /** Makes a stack screen opaque, so it covers the previous one as it slides in. */
 export function ScreenBackground({ children }: { children: ReactNode }) {
@@ -14,7 +18,7 @@ export function ScreenBackground({ children }: { children: ReactNode }) {
   return (
     <View style={styles.background}>
       <Backdrop hour={hour} isAnimated={isFocused && isForeground} />
-      {children}
+      <ToastSlotContext value={toastHost}>{children}</ToastSlotContext>
     </View>
   );
 }

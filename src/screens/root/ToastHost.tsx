@@ -1,9 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { IconButton } from '../../components/IconButton';
@@ -11,17 +11,16 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useApp } from '../../hooks/useApp';
 import { dismissToast } from '../../store/toast';
-import { colors, durations, radii, sizes, spacing } from '../../theme';
+import { colors, durations, radii, spacing } from '../../theme';
 
 const TOAST_DURATION_MS = 8000;
-/** Clears the tab bar and a footer of two stacked buttons. */
-const BOTTOM_OFFSET = 140;
 
+/** Every screen mounts one, and the focused screen shows the toast. */
 export function ToastHost() {
   const { t } = useTranslation();
   const app = useApp();
-  const insets = useSafeAreaInsets();
-  const toast = useStore(app.toast);
+  const isFocused = useIsFocused();
+  const toast = useStore(app.toast, (state) => (isFocused ? state : null));
 
   useEffect(() => {
     if (!toast) return;
@@ -40,36 +39,30 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Animated.View entering={FadeInDown.duration(durations.normal)} style={styles.toast}>
-        <View style={styles.content}>
-          <Text
-            role="alert"
-            variant="caption"
-            color={isError ? colors.error : colors.textPrimary}
-            style={styles.message}
-          >
-            {message}
-          </Text>
-          {action && <TextButton label={action.label} color={colors.primary} onPress={runAction} />}
-        </View>
-        <IconButton icon={X} label={t('common.dismiss')} onPress={() => dismissToast(app)} />
-      </Animated.View>
-    </View>
+    <Animated.View entering={FadeInDown.duration(durations.normal)} style={styles.toast}>
+      <View style={styles.content}>
+        <Text
+          role="alert"
+          variant="caption"
+          color={isError ? colors.error : colors.textPrimary}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {action && <TextButton label={action.label} color={colors.primary} onPress={runAction} />}
+      </View>
+      <IconButton icon={X} label={t('common.dismiss')} onPress={() => dismissToast(app)} />
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: {
+  toast: {
     position: 'absolute',
+    bottom: spacing.sm,
     left: spacing.md,
     right: spacing.md,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  toast: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
+
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.xs,

@@ -53,7 +53,7 @@ export function ReadingCard({ date }: { date: IsoDate }) {
         <Text color={colors.textSecondary} numberOfLines={reading.caution ? 2 : 3}>
           {getExcerpt(reading)}
         </Text>
-        <Text variant="caption" color={colors.textTertiary} numberOfLines={1}>
+        <Text variant="caption" color={colors.textTertiary}>
           {reading.source}
         </Text>
       </Card>

@@ -20,3 +20,7 @@ export function isTaskDone(task: Task, records: DatedRecords, date: IsoDate): bo
       return records.dayEntry.some((entry) => entry.date === date && hasText(entry.reflection));
   }
 }
+
+export function listDoneTasks(records: DatedRecords, date: IsoDate): Task[] {
+  return TASKS.filter((task) => isTaskDone(task, records, date));
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useContentWidth } from './layout';
+import type { PeriodNavigation } from './usePeriodNavigation';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { isSameYear, toIsoMonth } from '../../domain/dates';
+import type { Period } from '../../domain/periods';
+import { joinDetails } from '../../i18n/formatters';
+import { useFormatter } from '../../i18n/useFormatter';
+import { sizes } from '../../theme';
+
+/** The mean advance of a title glyph in a date range. */
+const TITLE_GLYPH_WIDTH = 15;
+
+/** Abbreviates the month where the title would wrap, which would move the arrows while paging. */
+function useWeekTitle({ start, end }: Period): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const maxLength = (useContentWidth() - sizes.touchTarget) / TITLE_GLYPH_WIDTH;
+  const shortEnd = formatDate(end, 'dayMonthShort');
+  if (toIsoMonth(start) !== toIsoMonth(end)) {
+    return `${formatDate(start, 'dayMonthShort')} – ${shortEnd}`;
+  }
+  const startDay = t('progress.dayOfMonth', { day: Number(start.slice(8)) });
+  const longTitle = `${startDay} – ${formatDate(end, 'dayMonth')}`;
+  return longTitle.length <= maxLength ? longTitle : `${startDay} – ${shortEnd}`;
+}
+
+interface ProgressHeaderProps {
+  navigation: PeriodNavigation;
+  onChooseMonth: () => void;
+}
+
+export function ProgressHeader({ navigation, onChooseMonth }: ProgressHeaderProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { unit, period, history } = navigation;
+  const weekTitle = useWeekTitle(period);
+  const years = new Set([period.start.slice(0, 4), period.end.slice(0, 4)]);
+  const needsYear = unit === 'week' && !isSameYear(period.start, history.end);
+
+  return (
+    <View>
+      <Header
+        eyebrow={joinDetails(t('common.tabs.progress'), needsYear && [...years].join('/'))}
+        title={unit === 'week' ? weekTitle : formatDate(period.start, 'monthYear')}
+        action={{
+          icon: Settings,
+          label: t('progress.settings'),
+          onPress: () => router.navigate('/settings'),
+        }}
+        stepper={{
+          previous: {
+            label: t(`progress.${unit}.previous`),
+            onPress: navigation.showPrevious,
+            isDisabled: !navigation.hasPrevious,
+          },
+          next: {
+            label: t(`progress.${unit}.next`),
+            onPress: navigation.showNext,
+            isDisabled: !navigation.hasNext,
+          },
+        }}
+      />
+      {toIsoMonth(history.start) < toIsoMonth(history.end) && (
+        <View style={styles.leadingAction}>
+          <IconButton
+            icon={CalendarSearch}
+            label={t('progress.goToMonth')}
+            onPress={onChooseMonth}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The header's slot for a back button, which a tab does not use.
+  leadingAction: { position: 'absolute', top: 0, left: 6 },
+});

@@ -6,17 +6,19 @@ import { createFeedback } from '../src/adapters/feedback';
 import { registerApp } from '../src/registerApp';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { fakeFileExchange } from './fakes/fileExchange';
-import { createFakeNotifier } from '../test/fakes/notifier';
+import { DevMenu } from './menu/DevMenu';
+import { createStandIns } from './menu/standIns';
 
 export function registerDevApp(): void {
-  registerApp({
-    storage: AsyncStorage,
-    notifier: createFakeNotifier(),
-    appLifecycle,
-    feedback: createFeedback(),
-    fileExchange: fakeFileExchange,
-    systemSettings: { openAppSettings: () => undefined, openExactAlarmSettings: null },
-    DateTimePicker: FakeDateTimePicker,
-    createId: randomUUID,
-  });
+  const standIns = createStandIns(AsyncStorage, appLifecycle);
+  registerApp(
+    {
+      ...standIns.services,
+      feedback: createFeedback(),
+      fileExchange: fakeFileExchange,
+      DateTimePicker: FakeDateTimePicker,
+      createId: randomUUID,
+    },
+    <DevMenu standIns={standIns} />,
+  );
 }

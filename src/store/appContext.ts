@@ -5,6 +5,7 @@ import { type ClockState, createClockStore } from './clock';
 import { RecordStore } from './recordStore';
 import { createTaskQueue, type Enqueue } from './scheduling';
 import type { IsoDate, Timestamp } from '../domain/dates';
+import { INITIAL_RING_STATE, type RingState } from '../domain/ring';
 import { createI18n } from '../i18n/createI18n';
 import type { NotificationPermission } from '../services/notifier';
 import type { Services } from '../services/services';
@@ -31,6 +32,7 @@ export interface AppContext {
   toast: StoreApi<Toast | null>;
   restCountdown: StoreApi<RestCountdown | null>;
   notificationPermission: StoreApi<NotificationPermission>;
+  ring: StoreApi<RingState>;
   /** Serializes actions that make several dependent writes or Notifier calls. Not re-entrant. */
   runExclusive: Enqueue;
 }
@@ -44,6 +46,7 @@ export function createAppContext(services: Services): AppContext {
     toast: createStore<Toast | null>(() => null),
     restCountdown: createStore<RestCountdown | null>(() => null),
     notificationPermission: createStore<NotificationPermission>(() => 'undetermined'),
+    ring: createStore(() => INITIAL_RING_STATE),
     runExclusive: createTaskQueue(),
   };
 }

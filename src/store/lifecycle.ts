@@ -1,6 +1,8 @@
 import type { AppContext } from './appContext';
 import { watchClock } from './clock';
 import { watchReminders } from './reminders';
+import { watchRing } from './ring';
+import { watchRingSamples } from './ringSamples';
 import { ignoreError } from './scheduling';
 import { watchLanguage } from './settings';
 import { toIsoMonth } from '../domain/dates';
@@ -21,6 +23,8 @@ export function startApp(app: AppContext): () => void {
     watchClock(app.clock, app.services.appLifecycle),
     watchLanguage(app),
     watchReminders(app),
+    watchRing(app),
+    watchRingSamples(app),
   ];
   void openRecords(app);
   return () => {

@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { STAND_IN_SETTINGS_KEY, type StandInSettings } from '../../dev/menu/standInSettings';
 import type { Language } from '../../src/domain/language';
 import { createI18n } from '../../src/i18n/createI18n';
 import { createStorageEntries, DEFAULT_NOW, type InitialData } from '../records';
@@ -21,6 +22,8 @@ interface OpenOptions extends InitialData {
   url?: string;
   /** An ISO date and time with an offset. The page's clock runs on from it. */
   now?: string;
+  /** The dev menu's choices, such as `{ notifications: 'denied' }`. Its button is hidden by default. */
+  standIns?: Partial<StandInSettings>;
   /** Raw entries that override those made from `settings` and `records`. */
   storageEntries?: [string, string][];
 }
@@ -67,15 +70,26 @@ export const test = base.extend<PreviewOptions & PreviewFixtures>({
 
   openApp: ({ page, language }, provide) =>
     provide(
-      async ({ url = '/', now = DEFAULT_NOW, settings, records, storageEntries = [] } = {}) => {
+      async ({
+        url = '/',
+        now = DEFAULT_NOW,
+        settings,
+        records,
+        standIns,
+        storageEntries = [],
+      } = {}) => {
         const data = { settings: settings === null ? null : { language, ...settings }, records };
+        const standInEntry: [string, string] = [
+          STAND_IN_SETTINGS_KEY,
+          JSON.stringify({ isMenuButtonVisible: false, ...standIns }),
+        ];
         await page.addInitScript(
           (entries) => {
             if (sessionStorage.getItem('isSeeded')) return;
             sessionStorage.setItem('isSeeded', 'true');
             for (const [key, value] of entries) localStorage.setItem(key, value);
           },
-          [...createStorageEntries(data), ...storageEntries],
+          [...createStorageEntries(data), standInEntry, ...storageEntries],
         );
         await page.clock.install({ time: new Date(now) });
         await page.goto(url);

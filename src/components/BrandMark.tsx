@@ -1,27 +1,26 @@
 import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
-import { TASKS } from '../domain/tasks';
-import { colors } from '../theme';
+import { BRAND_MARK_SHAPES, BRAND_MARK_SIZE } from '../theme/brandMark';
 
-/** A rising sun inside four arcs, one for each task. */
 export function BrandMark({ size }: { size: number }) {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 128 128">
-        <G fill="none" strokeLinecap="round">
-          {TASKS.map((task, index) => (
+      <Svg width={size} height={size} viewBox={`0 0 ${BRAND_MARK_SIZE} ${BRAND_MARK_SIZE}`}>
+        {BRAND_MARK_SHAPES.map(({ path, color, strokeWidth }) =>
+          strokeWidth === null ? (
+            <Path key={path} d={path} fill={color} />
+          ) : (
             <Path
-              key={task}
-              d="M28.7 15.5A60 60 0 0 1 99.3 15.5"
-              stroke={colors[task]}
-              strokeWidth={5}
-              transform={`rotate(${index * 90} 64 64)`}
+              key={path}
+              d={path}
+              fill="none"
+              stroke={color}
+              strokeWidth={strokeWidth}
+              strokeLinecap="round"
             />
-          ))}
-          <Path d="M37 73a27 27 0 0 1 54 0z" fill={colors.primary} />
-          <Path d="M30 82h68M45 92h38" stroke={colors.primary} strokeWidth={4} />
-        </G>
+          ),
+        )}
       </Svg>
     </View>
   );

@@ -1,4 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from '../services/dateTimePicker';
@@ -7,32 +8,38 @@ import type { DateTimePickerProps } from '../services/dateTimePicker';
 const IOS_LOCALES = { en: 'en-GB', de: 'de-DE' };
 const ANDROID_MONDAY = 1;
 
-export function NativeDateTimePicker({
+/** Opens once on mount. The library's component resets the selection whenever a handler changes. */
+function AndroidDialog({ mode, value, maximumDate, onChange, onClose }: DateTimePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      maximumDate,
+      is24Hour: true,
+      firstDayOfWeek: ANDROID_MONDAY,
+      onValueChange: (_event, date) => {
+        onChange(date);
+        onClose();
+      },
+      onDismiss: onClose,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function IosSpinner({
   mode,
   value,
   maximumDate,
   language,
   accentColor,
   onChange,
-  onClose,
 }: DateTimePickerProps) {
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={value}
-        maximumDate={maximumDate}
-        is24Hour
-        firstDayOfWeek={ANDROID_MONDAY}
-        onValueChange={(_event, date) => {
-          // The dialog opens again on any render while it is mounted, so close it first.
-          onClose();
-          onChange(date);
-        }}
-        onDismiss={onClose}
-      />
-    );
-  }
   return (
     <DateTimePicker
       mode={mode}
@@ -46,6 +53,10 @@ export function NativeDateTimePicker({
       style={styles.spinner}
     />
   );
+}
+
+export function NativeDateTimePicker(props: DateTimePickerProps) {
+  return Platform.OS === 'android' ? <AndroidDialog {...props} /> : <IosSpinner {...props} />;
 }
 
 const styles = StyleSheet.create({

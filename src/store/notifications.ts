@@ -15,3 +15,13 @@ export async function requestNotificationPermission(app: AppContext): Promise<bo
   app.notificationPermission.setState(permission);
   return permission === 'granted';
 }
+
+/** Reads the permission without a prompt, and resolves to whether it is granted. */
+export async function refreshNotificationPermission(app: AppContext): Promise<boolean> {
+  const permission = await app.services.notifier.getPermission();
+  // Android allows a second prompt, so it reports a first refusal as `undetermined`.
+  app.notificationPermission.setState((previousPermission) =>
+    permission === 'undetermined' && previousPermission === 'denied' ? 'denied' : permission,
+  );
+  return permission === 'granted';
+}

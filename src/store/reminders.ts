@@ -1,62 +1,104 @@
 import type { AppContext } from './appContext';
 import { onForeground } from './clock';
-import { configureChannels, requestNotificationPermission } from './notifications';
+import {
+  configureChannels,
+  refreshNotificationPermission,
+  requestNotificationPermission,
+} from './notifications';
 import type { RecordState } from './recordStore';
 import { ignoreError } from './scheduling';
 import { selectSettings } from './selectors';
+import { showToast } from './toast';
 import { removeById, upsertById } from '../domain/collections';
-import type { Reminder } from '../domain/reminders';
+import { type Reminder, validateReminder } from '../domain/reminders';
 import { TIMER_NOTIFICATION_ID } from '../services/notifier';
 
-/** Stores a valid `reminder`. Without notification permission it is stored disabled. */
+/**
+ * Without notification permission `reminder` is stored disabled. A `reminder` that conflicts with
+ * the stored ones, as after a late Undo, is not stored and gets a toast.
+ */
 export async function saveReminder(app: AppContext, reminder: Reminder): Promise<void> {
   const enabled = reminder.enabled && (await requestNotificationPermission(app));
-  await app.records.updateUndated('reminder', (reminders) =>
-    upsertById(reminders, { ...reminder, enabled, schedulingFailed: false }),
-  );
+  await app.records.updateUndated('reminder', (reminders) => {
+    const error = validateReminder(reminder, reminders);
+    if (!error) return upsertById(reminders, { ...reminder, enabled });
+    showToast(app, { message: app.i18n.t(`reminders.errors.${error}`) });
+    return reminders;
+  });
 }
 
 export function deleteReminder(app: AppContext, id: string): Promise<void> {
   return app.records.updateUndated('reminder', (reminders) => removeById(reminders, id));
 }
 
-function disableReminder(app: AppContext, id: string, schedulingFailed: boolean): Promise<void> {
-  return app.records.updateUndated('reminder', (reminders) =>
-    reminders.some((reminder) => reminder.id === id)
-      ? reminders.map((reminder) =>
-          reminder.id === id ? { ...reminder, enabled: false, schedulingFailed } : reminder,
-        )
-      : reminders,
-  );
+function updateStatus(
+  app: AppContext,
+  id: string,
+  status: Pick<Reminder, 'enabled' | 'schedulingFailed'>,
+): Promise<void> {
+  return app.records.updateUndated('reminder', (reminders) => {
+    const reminder = reminders.find((storedReminder) => storedReminder.id === id);
+    return reminder ? upsertById(reminders, { ...reminder, ...status }) : reminders;
+  });
 }
 
-function selectActiveReminders(state: RecordState): Reminder[] {
+/** Without notification permission the reminder stays disabled, and a toast gives the reason. */
+export async function setReminderEnabled(
+  app: AppContext,
+  id: string,
+  enabled: boolean,
+): Promise<void> {
+  if (enabled && !(await requestNotificationPermission(app))) {
+    showToast(app, {
+      message: app.i18n.t('reminders.deniedTitle'),
+      action: {
+        label: app.i18n.t('reminders.openSettings'),
+        onPress: app.services.systemSettings.openAppSettings,
+      },
+    });
+    return;
+  }
+  await updateStatus(app, id, { enabled, schedulingFailed: false });
+}
+
+/** Null after a failed read, when the stored reminders are unknown. */
+function selectActiveReminders(state: RecordState): Reminder[] | null {
+  const hasReadFailed = state.damage.some(
+    ({ type, kind }) => kind === 'read_failed' && (type === 'reminder' || type === 'settings'),
+  );
+  if (hasReadFailed) return null;
   return selectSettings(state) ? state.undated.reminder.filter(({ enabled }) => enabled) : [];
+}
+
+async function scheduleOrDisable(
+  app: AppContext,
+  { id, time, weekdays, label }: Reminder,
+): Promise<void> {
+  try {
+    await configureChannels(app);
+    const title = label || app.i18n.t('notifications.defaultLabel');
+    await app.services.notifier.scheduleReminder(id, time, weekdays, title);
+  } catch {
+    await updateStatus(app, id, { enabled: false, schedulingFailed: true });
+  }
 }
 
 /** Makes the scheduled reminder notifications equal the stored, enabled reminders. */
 async function reconcileReminders(app: AppContext): Promise<void> {
   const { notifier } = app.services;
-  const permission = await notifier.getPermission();
-  app.notificationPermission.setState(permission);
+  const isPermitted = await refreshNotificationPermission(app);
   const reminders = selectActiveReminders(app.records.state.getState());
+  if (!reminders) return;
 
+  const expectedIds = [TIMER_NOTIFICATION_ID, ...reminders.map(({ id }) => id)];
   for (const id of await notifier.listScheduledIds()) {
-    const isExpected =
-      id === TIMER_NOTIFICATION_ID || reminders.some((reminder) => reminder.id === id);
-    if (!isExpected) await notifier.cancelNotification(id);
+    if (!expectedIds.includes(id)) await notifier.cancelNotification(id);
   }
-  if (reminders.length > 0) await configureChannels(app);
 
   // Android drops alarms on a time zone or permission change, so each one is scheduled again.
-  for (const { id, time, weekdays, label } of reminders) {
-    if (permission === 'granted') {
-      await notifier
-        .scheduleReminder(id, time, weekdays, label || app.i18n.t('notifications.defaultLabel'))
-        .catch(() => disableReminder(app, id, true));
-    } else {
-      await disableReminder(app, id, false);
-    }
+  for (const reminder of reminders) {
+    if (isPermitted) await scheduleOrDisable(app, reminder);
+    else await updateStatus(app, reminder.id, { enabled: false, schedulingFailed: false });
   }
 }
 

@@ -23,6 +23,7 @@ export interface FakeNotifier extends Notifier {
   schedules: Map<string, Schedule>;
   /** Returns what came due since the previous call, by the current (possibly simulated) clock. */
   fireDueNotifications(): FiredNotification[];
+  /** While the app is not listening, the press launches it: the next listener receives `id`. */
   pressNotification(id: string): void;
 }
 
@@ -37,6 +38,7 @@ function listFireDates(schedule: Schedule, now: Date): Date[] {
 export function createFakeNotifier(): FakeNotifier {
   const pressListeners = new Set<(id: string) => void>();
   const firedNotifications: FiredNotification[] = [];
+  let launchId: string | null = null;
 
   /** Runs before every change, so a notification fires by the schedule it had when it came due. */
   function advanceToNow() {
@@ -86,6 +88,7 @@ export function createFakeNotifier(): FakeNotifier {
     },
     onNotificationPress(listener) {
       pressListeners.add(listener);
+      if (launchId !== null) notifier.pressNotification(launchId);
       return () => pressListeners.delete(listener);
     },
 
@@ -96,6 +99,7 @@ export function createFakeNotifier(): FakeNotifier {
         .sort((first, second) => first.date.getTime() - second.date.getTime());
     },
     pressNotification(id) {
+      launchId = pressListeners.size === 0 ? id : null;
       for (const listener of pressListeners) listener(id);
     },
   };

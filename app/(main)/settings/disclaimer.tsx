@@ -1,0 +1,1 @@
+export { AboutDisclaimerScreen as default } from '../../../src/screens/about/AboutDisclaimerScreen';

@@ -1,0 +1,1 @@
+export { LicencesScreen as default } from '../../../src/screens/about/LicencesScreen';

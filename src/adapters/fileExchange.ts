@@ -12,7 +12,8 @@ export const fileExchange: FileExchange = {
   async shareFile({ name, mimeType, text }) {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
     file.create({ intermediates: true, overwrite: true });
-    file.write(text);
+    // As bytes, so that no native string conversion can drop a CSV file's byte-order mark.
+    file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, { mimeType });
   },
 
@@ -23,7 +24,8 @@ export const fileExchange: FileExchange = {
     return {
       name: asset.name,
       sizeBytes: file.size,
-      readText: async () => new TextDecoder().decode(await file.bytes()),
+      // `text` decodes natively; TextDecoder is a polyfill that would block the JavaScript thread.
+      readText: async () => (await file.text()).replace(/^\uFEFF/, ''),
     };
   },
 

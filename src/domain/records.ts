@@ -18,6 +18,7 @@ export interface RecordMap {
   customExercise: CustomExercise;
   bookmark: Bookmark;
   timer: TimerRecord;
+  dismissedDamage: DismissedDamage;
   dayEntry: DayEntry;
   session: Session;
   setLog: SetLog;
@@ -34,6 +35,7 @@ export const UNDATED_TYPES = [
   'customExercise',
   'bookmark',
   'timer',
+  'dismissedDamage',
 ] as const;
 export type UndatedType = (typeof UNDATED_TYPES)[number];
 
@@ -64,6 +66,8 @@ export interface GroupedRecords {
   months: Readonly<Record<IsoMonth, DatedRecords>>;
 }
 
+export const DAMAGE_KINDS = ['read_failed', 'corrupt_key', 'invalid_records'] as const;
+
 /** Records that storage holds but could not return. Their bytes are kept. */
 export interface Damage {
   type: RecordType;
@@ -73,9 +77,14 @@ export interface Damage {
    * `read_failed`: the read was rejected, and writes are refused until it succeeds or the key is
    * set aside. `corrupt_key`: the whole value is unusable. `invalid_records`: single records are.
    */
-  kind: 'read_failed' | 'corrupt_key' | 'invalid_records';
+  kind: (typeof DAMAGE_KINDS)[number];
   /** Null unless `kind` is `invalid_records`. */
   recordCount: number | null;
+}
+
+/** Damage that Today no longer announces. `id` comes from `getDamageId`. */
+export interface DismissedDamage {
+  id: string;
 }
 
 export const EMPTY_UNDATED_RECORDS: UndatedRecords = mapKeysToValues(UNDATED_TYPES, () => []);
@@ -90,7 +99,7 @@ export function filterByDate<Item extends { date: IsoDate }>(
 }
 
 export function groupRecords(records: RecordSet): GroupedRecords {
-  const { settings, reminder, customExercise, bookmark, timer } = records;
+  const undated = mapKeysToValues(UNDATED_TYPES, (type) => records[type]) as UndatedRecords;
   const months: Record<IsoMonth, DatedRecords> = {};
   for (const type of DATED_TYPES) {
     const datedRecords: RecordList<DatedType> = records[type];
@@ -98,7 +107,7 @@ export function groupRecords(records: RecordSet): GroupedRecords {
       months[month] = { ...(months[month] ?? EMPTY_DATED_RECORDS), [type]: items };
     }
   }
-  return { undated: { settings, reminder, customExercise, bookmark, timer }, months };
+  return { undated, months };
 }
 
 /** The inverse of `groupRecords`, with dated records in month order. */

@@ -1,6 +1,7 @@
 import { Generation } from './generation';
 import { METADATA_KEY, parseKey, type Partition } from './keys';
 import { inferGeneration, readGeneration, writeGeneration } from './metadata';
+import type { ProgressListener } from '../domain/progressListener';
 import {
   DATED_TYPES,
   type GroupedRecords,
@@ -9,8 +10,6 @@ import {
   UNDATED_TYPES,
 } from '../domain/records';
 import type { KeyValueStorage } from '../services/keyValueStorage';
-
-export type ProgressListener = (fraction: number) => void;
 
 /** `unreadable` metadata is left as it is until the user restores or erases. */
 type MetadataStatus = 'current' | 'unwritten' | 'unreadable';
@@ -37,8 +36,9 @@ export class Database {
 
   /** Reads the key list and the metadata, and writes nothing. Throws `NewerFormatError`. */
   static async open(storage: KeyValueStorage): Promise<Database> {
-    const [keys, storedNumber] = await Promise.all([storage.getAllKeys(), readGeneration(storage)]);
+    const keys = await storage.getAllKeys();
     const parsedKeys = keys.map(parseKey).filter((key) => key !== null);
+    const storedNumber = await readGeneration(storage, parsedKeys);
     const generation = new Generation(
       storage,
       storedNumber ?? inferGeneration(parsedKeys),

@@ -5,7 +5,6 @@ import type { Damage, RecordList, RecordType } from '../domain/records';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 
 interface PartitionState {
-  partition: Partition;
   status: 'readable' | 'corrupt' | 'read_failed';
   invalidItems: unknown[];
 }
@@ -19,6 +18,8 @@ export class Generation {
   private readonly revisions = new Map<string, number>();
   /** What reading found, by partition name. */
   private readonly states = new Map<string, PartitionState>();
+  /** Holds damaged partitions only, so that listing damage does not scan the history. */
+  private readonly damage = new Map<string, Damage[]>();
   /** The months that had keys when the generation was opened, newest first. */
   readonly storedMonths: readonly IsoMonth[];
 
@@ -46,12 +47,13 @@ export class Generation {
     try {
       text = await this.storage.getItem(formatKey(this.number, partition, revision));
     } catch {
-      this.states.set(name, { partition, status: 'read_failed', invalidItems: [] });
+      this.setState(partition, { status: 'read_failed', invalidItems: [] });
       return [];
     }
-    const decoded = decodePartition(partition.type, text ?? '[]');
+    // iOS lists a key whose file is gone and returns null for it.
+    const decoded = text === null ? null : decodePartition(partition.type, text);
     const status = decoded ? 'readable' : 'corrupt';
-    this.states.set(name, { partition, status, invalidItems: decoded?.invalidItems ?? [] });
+    this.setState(partition, { status, invalidItems: decoded?.invalidItems ?? [] });
     return decoded?.records ?? [];
   }
 
@@ -70,7 +72,7 @@ export class Generation {
     const text = encodePartition([...invalidItems, ...records]);
     await this.storage.setItem(formatKey(this.number, partition, revision), text);
     this.revisions.set(name, revision);
-    this.states.set(name, { partition, status: 'readable', invalidItems });
+    this.setState(partition, { status: 'readable', invalidItems });
   }
 
   hasReadFailed(partition: Partition): boolean {
@@ -79,26 +81,32 @@ export class Generation {
 
   /** Leaves the partition's key untouched and continues with an empty one. */
   async setAside(partition: Partition): Promise<void> {
-    this.states.set(getPartitionName(partition), {
-      partition,
-      status: 'corrupt',
-      invalidItems: [],
-    });
+    // A rejected write may still have created the next revision, so the old one is given up first.
+    this.setState(partition, { status: 'corrupt', invalidItems: [] });
     await this.write(partition, []);
   }
 
   listDamage(): Damage[] {
+    return [...this.damage.values()].flat();
+  }
+
+  private setState(partition: Partition, state: PartitionState): void {
+    const name = getPartitionName(partition);
     const damage: Damage[] = [];
-    for (const [name, { partition, status, invalidItems }] of this.states) {
-      if (status === 'read_failed') {
-        damage.push({ ...partition, kind: 'read_failed', recordCount: null });
-      } else if (status === 'corrupt' || this.revisions.get(name) !== 0) {
-        damage.push({ ...partition, kind: 'corrupt_key', recordCount: null });
-      }
-      if (invalidItems.length > 0) {
-        damage.push({ ...partition, kind: 'invalid_records', recordCount: invalidItems.length });
-      }
+    if (state.status === 'read_failed') {
+      damage.push({ ...partition, kind: 'read_failed', recordCount: null });
+    } else if (state.status === 'corrupt' || this.revisions.get(name) !== 0) {
+      damage.push({ ...partition, kind: 'corrupt_key', recordCount: null });
     }
-    return damage;
+    if (state.invalidItems.length > 0) {
+      damage.push({
+        ...partition,
+        kind: 'invalid_records',
+        recordCount: state.invalidItems.length,
+      });
+    }
+    this.states.set(name, state);
+    if (damage.length > 0) this.damage.set(name, damage);
+    else this.damage.delete(name);
   }
 }

@@ -6,7 +6,9 @@ import { FORMAT_VERSION } from './recordSchemas';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { createIntegerSchema } from './schemas/primitives';
 
-const newerFormatSchema = v.object({ formatVersion: createIntegerSchema(FORMAT_VERSION + 1) });
+export const newerFormatSchema = v.object({
+  formatVersion: createIntegerSchema(FORMAT_VERSION + 1),
+});
 const metadataSchema = v.object({
   formatVersion: v.literal(FORMAT_VERSION),
   generation: createIntegerSchema(1),
@@ -18,9 +20,19 @@ export class NewerFormatError extends Error {
   }
 }
 
-/** Returns null when the metadata is absent or unreadable. Throws `NewerFormatError`. */
-export async function readGeneration(storage: KeyValueStorage): Promise<number | null> {
-  const text = await storage.getItem(METADATA_KEY).catch(() => null);
+/**
+ * Returns null when the metadata is absent or unreadable. Throws `NewerFormatError`. A rejected
+ * read is rethrown unless `keys` belong to exactly one generation: the metadata may be readable at
+ * the next launch, which would delete whatever was written to a wrongly inferred generation.
+ */
+export async function readGeneration(
+  storage: KeyValueStorage,
+  keys: readonly ParsedKey[],
+): Promise<number | null> {
+  const text = await storage.getItem(METADATA_KEY).catch((error: unknown) => {
+    if (new Set(keys.map(({ generation }) => generation)).size !== 1) throw error;
+    return null;
+  });
   const metadata = parseJson(text ?? '');
   if (v.is(newerFormatSchema, metadata)) throw new NewerFormatError(metadata.formatVersion);
   return v.is(metadataSchema, metadata) ? metadata.generation : null;

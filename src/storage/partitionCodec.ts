@@ -5,7 +5,7 @@ import { RECORD_SCHEMAS } from './recordSchemas';
 import type { RecordMap, RecordType } from '../domain/records';
 
 /** Android accepts a larger value and then cannot read it. */
-export const MAX_VALUE_BYTES = 2_000_000;
+const MAX_VALUE_BYTES = 2_000_000;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 export interface DecodedPartition<Type extends RecordType> {
@@ -29,6 +29,16 @@ export function decodePartition<Type extends RecordType>(
     else partition.invalidItems.push(item);
   }
   return partition;
+}
+
+/** Throws for a record that `decodePartition` would not return after a restart. */
+export function assertValidRecord<Type extends RecordType>(
+  type: Type,
+  record: RecordMap[Type],
+): void {
+  const schema: v.GenericSchema<RecordMap[Type]> = RECORD_SCHEMAS[type];
+  const [issue] = v.safeParse(schema, record).issues ?? [];
+  if (issue) throw new Error(`Invalid ${type}.${v.getDotPath(issue) ?? ''}: ${issue.message}`);
 }
 
 export function encodePartition(items: readonly unknown[]): string {

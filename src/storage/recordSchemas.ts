@@ -1,6 +1,7 @@
 import type { GenericSchema } from 'valibot';
 
 import type { RecordMap, RecordType } from '../domain/records';
+import { dismissedDamageSchema } from './schemas/damage';
 import { bookmarkSchema, dayEntrySchema } from './schemas/dayEntries';
 import { healthDailySchema, heartSampleSchema } from './schemas/health';
 import { mealLogSchema } from './schemas/meals';
@@ -17,6 +18,7 @@ export const RECORD_SCHEMAS: { [Type in RecordType]: GenericSchema<RecordMap[Typ
   customExercise: customExerciseSchema,
   bookmark: bookmarkSchema,
   timer: timerSchema,
+  dismissedDamage: dismissedDamageSchema,
   dayEntry: dayEntrySchema,
   session: sessionSchema,
   setLog: setLogSchema,

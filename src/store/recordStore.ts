@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createTaskQueue, ignoreError, yieldToEventLoop } from './scheduling';
 import type { IsoMonth } from '../domain/dates';
+import type { ProgressListener } from '../domain/progressListener';
 import {
   type Damage,
   DATED_TYPES,
@@ -17,9 +18,10 @@ import {
   type UndatedType,
 } from '../domain/records';
 import type { KeyValueStorage } from '../services/keyValueStorage';
-import { Database, type ProgressListener } from '../storage/database';
+import { Database } from '../storage/database';
 import type { Partition } from '../storage/keys';
 import { NewerFormatError } from '../storage/metadata';
+import { assertValidRecord } from '../storage/partitionCodec';
 
 export interface RecordState extends GroupedRecords {
   status: 'opening' | 'ready' | 'open_failed' | 'newer_format';
@@ -27,6 +29,9 @@ export interface RecordState extends GroupedRecords {
   pendingMonths: readonly IsoMonth[];
   damage: readonly Damage[];
 }
+
+/** What first launch writes while no settings record exists. */
+const FIRST_LAUNCH_TYPES: readonly RecordType[] = ['settings', 'reminder'];
 
 /** Returning `records` itself skips the write. */
 type Updater<Type extends RecordType> = (records: RecordList<Type>) => RecordList<Type>;
@@ -94,10 +99,6 @@ export class RecordStore {
     update: Updater<Type>,
   ): Promise<void> {
     return this.enqueue(async () => {
-      // Stops work that was in flight during an erase from writing into the empty app.
-      if (this.state.getState().undated.settings.length === 0) {
-        throw new Error(`Cannot write ${type} for ${month}: no settings record exists`);
-      }
       await this.readMonth(month);
       const getRecords = () => (this.state.getState().months[month] ?? EMPTY_DATED_RECORDS)[type];
       await this.updatePartition({ type, month }, getRecords, update);
@@ -124,12 +125,13 @@ export class RecordStore {
     });
   }
 
-  /** Gives up on the keys whose read fails, so that their partitions accept writes again. */
+  /** Gives up on the keys whose read fails again, so that their partitions accept writes again. */
   setAsideFailedReads(): Promise<void> {
     return this.enqueue(async () => {
       for (const partition of this.listFailedReads()) {
-        await this.database.generation.setAside(partition);
-        this.publishPartition(partition, []);
+        await this.rereadPartition(partition);
+        if (!this.database.generation.hasReadFailed(partition)) continue;
+        await this.database.generation.setAside(partition).finally(() => this.publish({}));
       }
     });
   }
@@ -151,12 +153,28 @@ export class RecordStore {
     getRecords: () => RecordList<Type>,
     update: Updater<Type>,
   ): Promise<void> {
-    if (this.database.generation.hasReadFailed(partition)) await this.rereadPartition(partition);
+    // An editor opened over a failed read starts empty, and would replace text the user never saw.
+    const canRetryRead = partition.type !== 'dayEntry';
+    if (canRetryRead && this.database.generation.hasReadFailed(partition)) {
+      await this.rereadPartition(partition);
+    }
     const records = getRecords();
     const updatedRecords = update(records);
     if (updatedRecords === records) return;
+    this.assertWritable(partition.type);
+    const storedRecords = new Set(records);
+    for (const record of updatedRecords) {
+      if (!storedRecords.has(record)) assertValidRecord(partition.type, record);
+    }
     await this.database.write(partition, updatedRecords);
     this.publishPartition(partition, updatedRecords);
+  }
+
+  /** Stops work that was in flight during an erase from writing into the empty app. */
+  private assertWritable(type: RecordType): void {
+    if (this.state.getState().undated.settings.length === 0 && !FIRST_LAUNCH_TYPES.includes(type)) {
+      throw new Error(`Cannot write ${type}: no settings record exists`);
+    }
   }
 
   private async rereadPartition(partition: Partition): Promise<void> {

@@ -1,3 +1,5 @@
+import type { ProgressListener, SliceListener } from '../domain/progressListener';
+
 export type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in call order. A rejected task does not stop the later ones. */
@@ -18,4 +20,12 @@ export function yieldToEventLoop(): Promise<void> {
 /** The rejection handler for background work that is repeated on the next launch or foreground. */
 export function ignoreError(): undefined {
   return undefined;
+}
+
+/** Reports each finished slice of long work to `onProgress`, and then yields to the event loop. */
+export function createSliceListener(onProgress?: ProgressListener): SliceListener {
+  return (fraction) => {
+    onProgress?.(fraction);
+    return yieldToEventLoop();
+  };
 }

@@ -5,13 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { StepDots } from './StepDots';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { type Language, LANGUAGE_NAMES, LANGUAGES } from '../../domain/language';
+import { useRecords } from '../../hooks/useRecords';
 import { colors, spacing } from '../../theme';
 
 export function LanguageScreen() {
   const { t, i18n } = useTranslation();
+  const areSettingsDamaged = useRecords(({ damage }) =>
+    damage.some(({ type }) => type === 'settings'),
+  );
 
   function chooseLanguage(language: Language) {
     void i18n.changeLanguage(language);
@@ -37,6 +42,11 @@ export function LanguageScreen() {
 
   return (
     <Screen footer={footer}>
+      {areSettingsDamaged && (
+        <View style={styles.notice}>
+          <Notice message={t('backup.damage.firstLaunch')} />
+        </View>
+      )}
       <View style={styles.brand}>
         <BrandMark size={128} />
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.2} style={styles.name}>
@@ -51,6 +61,7 @@ export function LanguageScreen() {
 }
 
 const styles = StyleSheet.create({
+  notice: { paddingTop: spacing.md },
   brand: {
     flexGrow: 1,
     alignItems: 'center',

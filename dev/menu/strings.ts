@@ -52,6 +52,8 @@ const de: Translation<typeof en> = {
 };
 
 /** These strings stay out of the app's translations, which ship in the release. */
+export const MENU_STRINGS = { en, de };
+
 export function useMenuStrings(): Translation<typeof en> {
-  return { en, de }[useFormatter().language];
+  return MENU_STRINGS[useFormatter().language];
 }

@@ -16,6 +16,7 @@ import { useLoadedDay } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/formatters';
 import { useFormatter } from '../../i18n/useFormatter';
 import { colors, spacing } from '../../theme';
+import { HealthStrip } from '../devices/HealthStrip';
 
 interface DayScreenProps {
   date: IsoDate;
@@ -74,6 +75,7 @@ export function DayScreen({ date, hasBackButton, notice, onDateChange }: DayScre
             <DayTasks date={date} />
             {isToday && <LateReflectionRow yesterday={shiftDate(today, -1)} />}
           </View>
+          <HealthStrip date={date} />
         </View>
       ) : (
         <LoadingState />

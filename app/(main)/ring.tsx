@@ -1,0 +1,1 @@
+export { RingScreen as default } from '../../src/screens/devices/RingScreen';

@@ -1,0 +1,1 @@
+export { PracticeLogScreen as default } from '../../../src/screens/mind/PracticeLogScreen';

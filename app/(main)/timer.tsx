@@ -1,0 +1,1 @@
+export { TimerScreen as default } from '../../src/screens/timer/TimerScreen';

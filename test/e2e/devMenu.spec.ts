@@ -3,6 +3,7 @@ import { expect, test } from './fixtures';
 
 test('sample data loads after a confirmation', async ({
   page,
+  t,
   language,
   openApp,
   pressControl,
@@ -13,7 +14,8 @@ test('sample data loads after a confirmation', async ({
   await pressControl(strings.loadSampleData);
   await pressControl(strings.replace);
 
-  await expect(page.getByRole('button', { name: /365/ })).toBeVisible();
+  const doneTasks = page.getByRole('button', { name: new RegExp(`, ${t('common.done')}$`) });
+  await expect(doneTasks.first()).toBeVisible();
 });
 
 test('a due reminder appears as a banner that opens Today', async ({

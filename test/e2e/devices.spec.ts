@@ -28,8 +28,11 @@ test('the health strip shows today and past days', async ({
 
   await pressControl(t('today.previousDay'));
   await pressControl(t('today.previousDay'));
-  await page.getByText(t('devices.workouts.walking')).last().scrollIntoViewIfNeeded();
+  const workouts = page.getByText(t('devices.strip.workoutCount', { count: 2 }));
+  await workouts.scrollIntoViewIfNeeded();
   await checkScreen('health-strip-past-day');
+  await workouts.click();
+  await checkScreen('health-workouts');
 });
 
 test('a refusal switches the Health link off with a note', async ({

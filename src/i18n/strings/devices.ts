@@ -5,7 +5,8 @@ const en = {
   openSettings: 'Open settings',
   health: {
     title: 'Apple Health',
-    description: 'Reads steps, active calories, workouts and heart rate',
+    description: 'Steps, calories, workouts, heart rate',
+    source: 'From Apple Health',
     waiting: 'Waiting for Apple Health',
     refused:
       'Nothing was shared, or nothing is recorded for the last 30 days. To change access, open Health, then your profile, Apps and Askesis.',
@@ -15,6 +16,7 @@ const en = {
     steps: 'Steps',
     activeKcal: 'Active kcal',
     workouts: 'Workouts',
+    workoutCount: '{{count}} workouts',
     bpm: 'bpm',
     noValue: 'No value',
   },
@@ -93,7 +95,8 @@ const de: Translation<typeof en> = {
   openSettings: 'Einstellungen öffnen',
   health: {
     title: 'Apple Health',
-    description: 'Liest Schritte, Aktivkalorien, Trainings und Puls',
+    description: 'Schritte, Kalorien, Trainings, Puls',
+    source: 'Aus Apple Health',
     waiting: 'Wartet auf Apple Health',
     refused:
       'Es wurde nichts freigegeben oder in den letzten 30 Tagen nichts erfasst. Den Zugriff änderst du in Health unter Profil, Apps, Askesis.',
@@ -103,6 +106,7 @@ const de: Translation<typeof en> = {
     steps: 'Schritte',
     activeKcal: 'Aktiv-kcal',
     workouts: 'Trainings',
+    workoutCount: '{{count}} Trainings',
     bpm: 'bpm',
     noValue: 'Kein Wert',
   },

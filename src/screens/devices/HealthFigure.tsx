@@ -6,31 +6,28 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { joinLabel } from '../../i18n/formatters';
-import { useFormatter } from '../../i18n/useFormatter';
 import { colors, sizes } from '../../theme';
 
 interface HealthFigureProps {
   icon: LucideIcon;
-  value: number | null;
+  value: string | null;
   label: string;
   onPress?: () => void;
 }
 
 export function HealthFigure({ icon, value, label, onPress }: HealthFigureProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
-  const text = value === null ? null : formatNumber(value);
   const Container = onPress ? Touchable : View;
 
   return (
     <Container
       accessible
-      aria-label={joinLabel(label, text ?? t('devices.strip.noValue'))}
+      aria-label={joinLabel(label, value ?? t('devices.strip.noValue'))}
       onPress={onPress}
       style={styles.figure}
     >
       <Icon icon={icon} size={sizes.smallIcon} />
-      <Text variant="figure">{text ?? '—'}</Text>
+      <Text variant="figure">{value ?? '—'}</Text>
       <Text variant="label" color={colors.textTertiary} style={styles.label}>
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,12 +11,14 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { type IsoDate, isSameYear, shiftDate } from '../../domain/dates';
+import type { Workout } from '../../domain/health';
 import { useToday } from '../../hooks/useClock';
 import { useLoadedDay } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/formatters';
 import { useFormatter } from '../../i18n/useFormatter';
 import { colors, spacing } from '../../theme';
 import { HealthStrip } from '../devices/HealthStrip';
+import { WorkoutSheet } from '../devices/WorkoutSheet';
 
 interface DayScreenProps {
   date: IsoDate;
@@ -31,6 +33,7 @@ export function DayScreen({ date, hasBackButton, notice, onDateChange }: DayScre
   const { formatDate } = useFormatter();
   const today = useToday();
   const isLoaded = useLoadedDay(date);
+  const [shownWorkouts, setShownWorkouts] = useState<readonly Workout[] | null>(null);
   const isToday = date === today;
 
   const header = (
@@ -64,9 +67,12 @@ export function DayScreen({ date, hasBackButton, notice, onDateChange }: DayScre
       onPress={() => onDateChange(today)}
     />
   );
+  const sheet = shownWorkouts && (
+    <WorkoutSheet workouts={shownWorkouts} onClose={() => setShownWorkouts(null)} />
+  );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} sheet={sheet}>
       {isLoaded ? (
         <View key={date} style={styles.day}>
           {notice}
@@ -75,7 +81,7 @@ export function DayScreen({ date, hasBackButton, notice, onDateChange }: DayScre
             <DayTasks date={date} />
             {isToday && <LateReflectionRow yesterday={shiftDate(today, -1)} />}
           </View>
-          <HealthStrip date={date} />
+          <HealthStrip date={date} onShowWorkouts={setShownWorkouts} />
         </View>
       ) : (
         <LoadingState />

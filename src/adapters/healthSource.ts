@@ -108,7 +108,7 @@ async function queryLatestHeartRate(filter: DateFilter): Promise<HeartSample | n
   return { date: toIsoDate(at), bpm: Math.round(sample.quantity), at };
 }
 
-/** A query before the first prompt can crash, and restored settings can be linked without one. */
+/** A query before the first prompt can crash, and resetting the privacy settings undoes the prompt. */
 async function assertAuthorizationRequested(): Promise<void> {
   const status = await getRequestStatusForAuthorization(AUTHORIZATION);
   if (status !== AuthorizationRequestStatus.unnecessary) {

@@ -23,7 +23,9 @@ test('the health strip shows today and past days', async ({
 }) => {
   await openApp({ settings: { healthLinked: true } });
   const workout = page.getByText(t('devices.workouts.running'));
-  await workout.scrollIntoViewIfNeeded();
+  await expect(workout).toBeVisible();
+  await checkScreen('health-today');
+  await page.getByText(/07:02/).scrollIntoViewIfNeeded();
   await checkScreen('health-strip');
 
   await pressControl(t('today.previousDay'));
@@ -32,6 +34,7 @@ test('the health strip shows today and past days', async ({
   await workouts.scrollIntoViewIfNeeded();
   await checkScreen('health-strip-past-day');
   await workouts.click();
+  await page.getByText(t('devices.health.source')).scrollIntoViewIfNeeded();
   await checkScreen('health-workouts');
 });
 

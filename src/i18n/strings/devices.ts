@@ -80,7 +80,7 @@ const en = {
       hint: 'Move the ring closer and choose it again.',
     },
     connected: { title: 'Connected', hint: 'The ring measures each time you open Askesis.' },
-    measuring: { title: 'Measuring', hint: 'Keep your hand still. This takes up to 40 seconds.' },
+    measuring: { title: 'Measuring', hint: 'Keep your hand still for up to 40 seconds.' },
     not_worn: { title: 'Not worn', hint: 'Put the ring on, with its sensor on the palm side.' },
     no_reading: { title: 'No pulse found', hint: 'Check that the ring fits snugly and try again.' },
     disconnected: {
@@ -169,7 +169,7 @@ const de: Translation<typeof en> = {
       title: 'Keine Verbindung',
       hint: 'Halte den Ring näher heran und wähle ihn noch einmal.',
     },
-    connected: { title: 'Verbunden', hint: 'Der Ring misst jedes Mal, wenn du Askesis öffnest.' },
+    connected: { title: 'Verbunden', hint: 'Der Ring misst bei jedem Öffnen der App.' },
     measuring: {
       title: 'Messung läuft',
       hint: 'Halte die Hand ruhig. Das dauert bis zu 40 Sekunden.',

@@ -33,15 +33,13 @@ export function HealthStrip({ date, onShowWorkouts }: HealthStripProps) {
   const { healthLinked, ringDeviceId } = useSettings();
   const [cachedDay] = useDayRecords('healthDaily', date);
   const heartSample = useDayHeartSample(date);
-  // A backup from an iPhone can be restored on Android with the link on.
-  const isLinked = healthLinked && app.services.healthSource !== null;
 
   useEffect(() => {
-    if (isLinked && isForeground) void refreshHealthDay(app, date);
-  }, [app, date, isLinked, isForeground]);
+    if (healthLinked && isForeground) void refreshHealthDay(app, date);
+  }, [app, date, healthLinked, isForeground]);
 
-  if (!isLinked && !ringDeviceId) return null;
-  const { steps, activeKcal, workouts } = isLinked && cachedDay ? cachedDay : EMPTY_ACTIVITY;
+  if (!healthLinked && !ringDeviceId) return null;
+  const { steps, activeKcal, workouts } = healthLinked && cachedDay ? cachedDay : EMPTY_ACTIVITY;
   const workoutMinutes = workouts.reduce((sum, { minutes }) => sum + minutes, 0);
   const hasWorkouts = workouts.length > 0;
 
@@ -89,5 +87,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   pair: { flexGrow: 1, maxWidth: '100%' },
   // Extends into the screen's padding, so that the whole day fits without scrolling.
-  strip: { marginHorizontal: -spacing.md, marginBottom: -spacing.md, paddingTop: spacing.xs },
+  strip: { marginHorizontal: -spacing.sm, marginBottom: -spacing.md, paddingTop: spacing.xs },
 });

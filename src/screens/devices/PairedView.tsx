@@ -10,6 +10,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { SaveError } from '../../components/InlineError';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { TextButton } from '../../components/TextButton';
 import { toClockTime } from '../../domain/dates';
 import type { HeartSample } from '../../domain/health';
 import { isRingBusy, isRingConnected } from '../../domain/ring';
@@ -56,11 +57,6 @@ export function PairedView({ header }: { header: ReactNode }) {
           onPress={() => void measureHeartRate(app)}
         />
       )}
-      <Button
-        variant="quiet"
-        label={t('devices.ring.forget')}
-        onPress={() => setIsConfirming(true)}
-      />
     </>
   );
   const sheet = isConfirming && (
@@ -78,10 +74,14 @@ export function PairedView({ header }: { header: ReactNode }) {
     <Screen header={header} footer={footer} sheet={sheet}>
       <RingStatusView status={status} bpm={liveBpm} />
       {lastSample && <LastReadingRow sample={lastSample} />}
+      <View style={styles.forget}>
+        <TextButton label={t('devices.ring.forget')} onPress={() => setIsConfirming(true)} />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  lastReading: { paddingTop: spacing.lg },
+  lastReading: { paddingTop: spacing.md },
+  forget: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.md },
 });

@@ -11,12 +11,20 @@ const listWrittenEntries = memoizeByIdentity((month: MonthEntries) =>
   month.filter(hasDayText).sort((first, second) => compareText(second.date, first.date)),
 );
 
-const getSearchIndex = memoizeByIdentity((month: MonthEntries) =>
-  listWrittenEntries(month).map((entry) => ({
+/** A term never spans whitespace, so dropping repeated words loses no match. */
+function removeRepeatedWords(text: string): string {
+  return [...new Set(text.split(/[ \n]/))].join(' ');
+}
+
+/** `vocabulary` holds every word of the month, so that a month without a term costs one test. */
+const getSearchIndex = memoizeByIdentity((month: MonthEntries) => {
+  const documents = listWrittenEntries(month).map((entry) => ({
     entry,
-    normalizedText: normalizeForSearch(`${entry.reflection}\n${entry.dayNote}`),
-  })),
-);
+    words: removeRepeatedWords(normalizeForSearch(`${entry.reflection} ${entry.dayNote}`)),
+  }));
+  const vocabulary = removeRepeatedWords(documents.map(({ words }) => words).join(' '));
+  return { documents, vocabulary };
+});
 
 /** The entries with text in either field, newest first. `months` must be newest first. */
 export function listJournalEntries(months: readonly MonthEntries[]): DayEntry[] {
@@ -28,12 +36,15 @@ export function searchJournal(
   months: readonly MonthEntries[],
   terms: readonly string[],
 ): DayEntry[] {
-  const isMatch = createTermMatcher(terms);
+  const matchers = terms.map(createTermMatcher);
   const matches: DayEntry[] = [];
   for (const month of months) {
-    for (const { entry, normalizedText } of getSearchIndex(month)) {
-      if (isMatch(normalizedText)) matches.push(entry);
+    const { documents, vocabulary } = getSearchIndex(month);
+    let candidates = documents;
+    for (const hasTerm of matchers) {
+      candidates = hasTerm(vocabulary) ? candidates.filter(({ words }) => hasTerm(words)) : [];
     }
+    for (const { entry } of candidates) matches.push(entry);
   }
   return matches;
 }

@@ -37,18 +37,17 @@ export function splitSearchTerms(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
 
-/** `includesAllTerms` for many texts: the spellings of `terms` are derived once. */
-export function createTermMatcher(terms: readonly string[]): (normalizedText: string) => boolean {
-  const termSpellings = terms.map(listSpellings);
+/** Tests many normalized texts for one term, whose spellings are derived once. */
+export function createTermMatcher(term: string): (normalizedText: string) => boolean {
+  const [spelling = term, alternativeSpelling] = listSpellings(term);
   return (normalizedText) =>
-    termSpellings.every((spellings) =>
-      spellings.some((spelling) => normalizedText.includes(spelling)),
-    );
+    normalizedText.includes(spelling) ||
+    (alternativeSpelling !== undefined && normalizedText.includes(alternativeSpelling));
 }
 
 /** `normalizedText` must come from `normalizeForSearch`, and `terms` from `splitSearchTerms`. */
 export function includesAllTerms(normalizedText: string, terms: readonly string[]): boolean {
-  return createTermMatcher(terms)(normalizedText);
+  return terms.every((term) => createTermMatcher(term)(normalizedText));
 }
 
 /** Maps `range` of the folded `word` back to whole characters of `word`. */

@@ -20,7 +20,7 @@ const en = {
 
 const de: Translation<typeof en> = {
   title: 'Rückblicke',
-  search: 'Rückblicke durchsuchen',
+  search: 'Im Journal suchen',
   empty: 'Hier erscheinen deine Rückblicke.',
   writeToday: 'Über heute schreiben',
   noResults: 'Kein Rückblick passt zu deiner Suche.',

@@ -36,7 +36,7 @@ export const JournalRow = memo(function JournalRow({ entry, terms }: JournalRowP
         </Text>
       </View>
       <View style={styles.rail} />
-      <Text numberOfLines={2} style={styles.excerpt}>
+      <Text numberOfLines={terms.length > 0 ? 3 : 2} style={styles.excerpt}>
         {excerpt.map(({ text, isMatch }, index) =>
           isMatch ? (
             <Text key={index} style={styles.match}>

@@ -4,7 +4,7 @@ import type { DayEntry } from '../../domain/dayEntries';
 import { listJournalEntries, type MonthEntries, searchJournal } from '../../domain/journal';
 
 /** The number of months that one render may normalize. */
-const MONTHS_PER_SLICE = 6;
+const MONTHS_PER_SLICE = 4;
 
 interface JournalSearch {
   entries: DayEntry[];

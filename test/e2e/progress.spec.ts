@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { createSampleHistory } from '../../dev/sampleHistory';
 import { buildPracticeOn, buildSetOn } from '../progressRecords';
 import { TODAY } from '../records';
@@ -5,8 +7,20 @@ import { expect, test } from './fixtures';
 
 const url = '/progress';
 
-test('progress without records', async ({ t, openApp, checkScreen, pressControl }) => {
+/** Skia sizes a canvas when it first draws, which can be long after the text has appeared. */
+async function waitForCharts(page: Page, chartTitle: string): Promise<void> {
+  await expect(page.getByRole('heading', { name: chartTitle })).toBeVisible();
+  await page.waitForFunction(() => {
+    const canvases = Array.from(document.querySelectorAll('canvas'));
+    const isSized = ({ width, clientWidth }: HTMLCanvasElement) =>
+      width === clientWidth * devicePixelRatio;
+    return canvases.every(isSized);
+  });
+}
+
+test('progress without records', async ({ page, t, openApp, checkScreen, pressControl }) => {
   await openApp({ url });
+  await waitForCharts(page, t('progress.training.title'));
   await checkScreen('progress-week-empty');
   await pressControl(t('progress.month.name'), 'tab');
   await checkScreen('progress-month-empty');
@@ -26,6 +40,7 @@ test('a first week without load, then among loaded weeks', async ({
   ];
   await openApp({ url, records: { setLog, practiceLog: [buildPracticeOn('2027-01-05', 5)] } });
   await page.getByText(t('progress.practice.title')).scrollIntoViewIfNeeded();
+  await waitForCharts(page, t('progress.training.title'));
   await checkScreen('progress-mixed-load');
   await pressControl(t('progress.week.previous'));
   await checkScreen('progress-bodyweight');
@@ -42,6 +57,7 @@ test('a long history pages by week and month', async ({
   const records = createSampleHistory({ endDate: '2027-01-23', dayCount: 160, language });
   const settings = { programmeStart: '2017-01-09' };
   await openApp({ url, now: '2027-01-23T20:00:00+01:00', settings, records });
+  await waitForCharts(page, t('progress.training.title'));
   await checkScreen('progress-week');
   await pressControl(new RegExp(`^${t('progress.practice.title')}.*2026`));
   await checkScreen('progress-charts');
@@ -50,7 +66,7 @@ test('a long history pages by week and month', async ({
   await pressControl(t('progress.month.name'), 'tab');
   await checkScreen('progress-month-selected');
 
-  await pressControl(t('progress.goToMonth'));
+  await pressControl(t('progress.chooseMonth'));
   await pressControl('2026', 'radio');
   await checkScreen('progress-month-sheet');
   await pressControl('November 2026', 'radio');

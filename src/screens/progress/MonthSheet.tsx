@@ -33,7 +33,7 @@ export function MonthSheet({ history, shownMonth, onSelect, onClose }: MonthShee
   }
 
   return (
-    <Sheet sheet={sheet} title={t('progress.goToMonth')}>
+    <Sheet sheet={sheet} title={t('progress.chooseMonth')}>
       <ChipGroup
         label={t('progress.year')}
         options={[...monthsByYear.keys()]}
@@ -47,7 +47,8 @@ export function MonthSheet({ history, shownMonth, onSelect, onClose }: MonthShee
           <View key={month} style={styles.month}>
             <Chip
               role="radio"
-              label={formatDate(getMonthStart(month), 'monthYear')}
+              label={formatDate(getMonthStart(month), 'monthYear').replace(` ${year}`, '')}
+              accessibilityLabel={formatDate(getMonthStart(month), 'monthYear')}
               isSelected={month === shownMonth}
               onPress={() => selectMonth(month)}
             />
@@ -60,5 +61,5 @@ export function MonthSheet({ history, shownMonth, onSelect, onClose }: MonthShee
 
 const styles = StyleSheet.create({
   separator: { height: StyleSheet.hairlineWidth, backgroundColor: colors.separator },
-  month: { minWidth: '48.5%' },
+  month: { minWidth: '31%', flexGrow: 1 },
 });

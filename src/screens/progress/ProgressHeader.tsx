@@ -8,7 +8,7 @@ import { useContentWidth } from './layout';
 import type { PeriodNavigation } from './usePeriodNavigation';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { isSameYear, toIsoMonth } from '../../domain/dates';
+import { type IsoDate, isSameYear, toIsoMonth } from '../../domain/dates';
 import type { Period } from '../../domain/periods';
 import { joinDetails } from '../../i18n/formatters';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -22,13 +22,18 @@ function useWeekTitle({ start, end }: Period): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const maxLength = (useContentWidth() - sizes.touchTarget) / TITLE_GLYPH_WIDTH;
-  const shortEnd = formatDate(end, 'dayMonthShort');
-  if (toIsoMonth(start) !== toIsoMonth(end)) {
-    return `${formatDate(start, 'dayMonthShort')} – ${shortEnd}`;
-  }
-  const startDay = t('progress.dayOfMonth', { day: Number(start.slice(8)) });
-  const longTitle = `${startDay} – ${formatDate(end, 'dayMonth')}`;
-  return longTitle.length <= maxLength ? longTitle : `${startDay} – ${shortEnd}`;
+
+  const formatNumericDate = (date: IsoDate) =>
+    t('progress.numericDate', { day: Number(date.slice(8)), month: Number(date.slice(5, 7)) });
+  const isWithinMonth = toIsoMonth(start) === toIsoMonth(end);
+  const startText = isWithinMonth
+    ? t('progress.dayOfMonth', { day: Number(start.slice(8)) })
+    : formatDate(start, 'dayMonthShort');
+  const shortTitle = `${startText} – ${formatDate(end, 'dayMonthShort')}`;
+  const longTitle = `${startText} – ${formatDate(end, 'dayMonth')}`;
+  if (isWithinMonth && longTitle.length <= maxLength) return longTitle;
+  if (shortTitle.length <= maxLength) return shortTitle;
+  return `${formatNumericDate(start)} – ${formatNumericDate(end)}`;
 }
 
 interface ProgressHeaderProps {
@@ -71,7 +76,7 @@ export function ProgressHeader({ navigation, onChooseMonth }: ProgressHeaderProp
         <View style={styles.leadingAction}>
           <IconButton
             icon={CalendarSearch}
-            label={t('progress.goToMonth')}
+            label={t('progress.chooseMonth')}
             onPress={onChooseMonth}
           />
         </View>

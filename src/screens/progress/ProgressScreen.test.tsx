@@ -48,7 +48,7 @@ test('paging stops at the earliest recorded month', async () => {
 test('the month sheet jumps back ten years', async () => {
   await renderApp({ url, settings });
   await pressControl('Month', 'tab');
-  await pressControl('Go to a month');
+  await pressControl('Choose a month');
   await pressControl('2017', 'radio');
   await pressControl('May 2017', 'radio');
 

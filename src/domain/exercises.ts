@@ -86,3 +86,33 @@ export interface CustomExercise {
   isPerSide: boolean;
   isArchived: boolean;
 }
+
+export const MAX_EXERCISE_NAME_LENGTH = 80;
+export const MAX_EXERCISE_NOTES_LENGTH = 1000;
+
+export function createCustomExercise(id: string, name: string): CustomExercise {
+  return {
+    id,
+    name,
+    notes: '',
+    muscleGroup: 'full_body',
+    equipment: 'bodyweight',
+    measurementType: 'reps',
+    movementPattern: 'conditioning',
+    isPerSide: false,
+    isArchived: false,
+  };
+}
+
+/** Each line of `notes` becomes one step of the instructions. */
+export function convertCustomExercise(customExercise: CustomExercise): Exercise {
+  const { name, notes, ...attributes } = customExercise;
+  const steps = notes.split('\n').filter((line) => line.trim() !== '');
+  return {
+    ...attributes,
+    name: { en: name, de: name },
+    instructions: { en: steps, de: steps },
+    cues: { en: [], de: [] },
+    secondaryMuscles: [],
+  };
+}

@@ -43,6 +43,11 @@ export function getDayIndex(programmeStart: IsoDate, date: IsoDate): number | nu
   return elapsedDays < 0 ? null : (elapsedDays % PROGRAMME_DAY_COUNT) + 1;
 }
 
+export function getWeekNumber(dayIndex: number): number {
+  // Day 365 closes week 52 instead of opening a week of its own.
+  return Math.min(Math.ceil(dayIndex / 7), 52);
+}
+
 export function parseRepRange(reps: ExerciseTarget['reps']): { min: number; max: number } {
   const bounds = reps.split('-').map(Number);
   return { min: Math.min(...bounds), max: Math.max(...bounds) };

@@ -1,0 +1,1 @@
+export { ChooseExerciseScreen as default } from '../../../src/screens/exercises/ChooseExerciseScreen';

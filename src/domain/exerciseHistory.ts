@@ -1,0 +1,75 @@
+import { compareText, groupBy } from './collections';
+import type { IsoDate } from './dates';
+import type { SetLog } from './sessions';
+
+/** The sets of one exercise on one date, ordered by `setNo`. */
+export interface ExerciseDay {
+  date: IsoDate;
+  setLogs: readonly SetLog[];
+}
+
+/** One list per month, newest month first. */
+type MonthlySetLogs = readonly (readonly SetLog[])[];
+
+const monthIndexes = new WeakMap<readonly SetLog[], Map<string, ExerciseDay[]>>();
+
+function indexMonth(setLogs: readonly SetLog[]): Map<string, ExerciseDay[]> {
+  const orderedSets = [...setLogs].sort(
+    (first, second) => compareText(second.date, first.date) || first.setNo - second.setNo,
+  );
+  const index = new Map<string, ExerciseDay[]>();
+  for (const [exerciseId, exerciseSets] of groupBy(orderedSets, (setLog) => setLog.exerciseId)) {
+    const days = [...groupBy(exerciseSets, ({ date }) => date)];
+    index.set(
+      exerciseId,
+      days.map(([date, daySets]) => ({ date, setLogs: daySets })),
+    );
+  }
+  return index;
+}
+
+function listMonthDays(setLogs: readonly SetLog[], exerciseId: string): ExerciseDay[] {
+  const index = monthIndexes.get(setLogs) ?? indexMonth(setLogs);
+  monthIndexes.set(setLogs, index);
+  return index.get(exerciseId) ?? [];
+}
+
+/** Newest first. A day keeps its identity until its month changes. */
+export function listExerciseDays(months: MonthlySetLogs, exerciseId: string): ExerciseDay[] {
+  return months.flatMap((setLogs) => listMonthDays(setLogs, exerciseId));
+}
+
+/** The sets of the latest day before `date` on which the exercise was done. */
+export function findLastTimeSets(
+  months: MonthlySetLogs,
+  exerciseId: string,
+  date: IsoDate,
+): readonly SetLog[] {
+  for (const setLogs of months) {
+    const day = listMonthDays(setLogs, exerciseId).find((candidate) => candidate.date < date);
+    if (day) return day.setLogs;
+  }
+  return [];
+}
+
+export type SetMetric = 'loadKg' | 'durationSeconds' | 'reps';
+
+export interface TopSetPoint {
+  date: IsoDate;
+  value: number;
+}
+
+/** Load where any set has one, so that bodyweight and timed exercises still get a series. */
+export function chooseMetric(setLogs: readonly SetLog[]): SetMetric {
+  if (setLogs.some(({ loadKg }) => loadKg)) return 'loadKg';
+  return setLogs.some(({ durationSeconds }) => durationSeconds) ? 'durationSeconds' : 'reps';
+}
+
+export function getTopValue(setLogs: readonly SetLog[], metric: SetMetric): number {
+  return Math.max(...setLogs.map((setLog) => setLog[metric] ?? 0));
+}
+
+/** Oldest first, given `days` newest first. */
+export function listTopSets(days: readonly ExerciseDay[], metric: SetMetric): TopSetPoint[] {
+  return days.map(({ date, setLogs }) => ({ date, value: getTopValue(setLogs, metric) })).reverse();
+}

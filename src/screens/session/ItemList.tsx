@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ComponentRef, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { ItemView } from './ItemView';
+import type { ActiveItem } from './useActiveItem';
+import { EmptyState } from '../../components/EmptyState';
+import { TextButton } from '../../components/TextButton';
+import type { IsoDate } from '../../domain/dates';
+import type { SessionItem } from '../../domain/sessionItems';
+import type { SetLog } from '../../domain/sessions';
+import { sizes, spacing } from '../../theme';
+
+/** Keeps the focused row and its error message above the keyboard. */
+const KEYBOARD_OFFSET = 96;
+/** Logging a set moves other controls under the finger, which a second tap must not hit. */
+const DOUBLE_TAP_MS = 350;
+
+interface ItemListProps {
+  date: IsoDate;
+  items: readonly SessionItem[];
+  activeItem: ActiveItem;
+  onEditSet: (setLog: SetLog) => void;
+}
+
+export function ItemList({ date, items, activeItem, onEditSet }: ItemListProps) {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const revealedIndex = useRef(0);
+  const [isIgnoringTaps, setIsIgnoringTaps] = useState(false);
+
+  useEffect(() => {
+    if (!isIgnoringTaps) return;
+    const timeout = setTimeout(() => setIsIgnoringTaps(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeout);
+  }, [isIgnoringTaps]);
+
+  function revealIfActivated(index: number, top: number) {
+    if (index !== activeItem.index || index === revealedIndex.current) return;
+    revealedIndex.current = index;
+    scrollRef.current?.scrollTo({ y: top });
+  }
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      bottomOffset={KEYBOARD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.content}
+    >
+      {items.map((item, index) => (
+        <View
+          key={item.target.exerciseId}
+          onLayout={({ nativeEvent }) => revealIfActivated(index, nativeEvent.layout.y)}
+          style={isIgnoringTaps && styles.inert}
+        >
+          <ItemView
+            date={date}
+            item={item}
+            isActive={index === activeItem.index}
+            onActivate={() => activeItem.pinAt(index)}
+            onEditSet={onEditSet}
+            onLogSet={() => {
+              activeItem.resumeAt(index);
+              setIsIgnoringTaps(true);
+            }}
+            onSwap={() => {
+              activeItem.resumeAt(index);
+              router.navigate(`/exercises/choose?date=${date}&swapId=${item.target.exerciseId}`);
+            }}
+          />
+        </View>
+      ))}
+      {items.length === 0 && <EmptyState icon={Dumbbell} message={t('session.noExercises')} />}
+      <View style={styles.addButton}>
+        <TextButton
+          icon={Plus}
+          label={t('session.addExercise')}
+          onPress={() => router.navigate(`/exercises/choose?date=${date}`)}
+        />
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.screenMargin },
+  inert: { pointerEvents: 'none' },
+  addButton: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { MAX_FIGURE_SCALE, SetLabelCells, tableStyles } from './SetTable';
+import { getKeypadProps, useSetForm } from './useSetForm';
+import { Icon } from '../../components/Icon';
+import { InlineError, SaveError } from '../../components/InlineError';
+import { Input } from '../../components/Input';
+import { Tick } from '../../components/Tick';
+import { Touchable } from '../../components/Touchable';
+import type { SetField, SetFields, SetRow, SetValues } from '../../domain/setInput';
+import { joinLabel } from '../../i18n/formatters';
+import { colors, createGlow, radii, sizes, spacing, typography } from '../../theme';
+
+interface PendingSetRowProps {
+  row: SetRow;
+  fields: SetFields;
+  /** Whether this is the first set that is not logged. */
+  isNext: boolean;
+  onChange: (field: SetField, text: string) => void;
+  onLog: (values: SetValues) => Promise<void>;
+}
+
+export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingSetRowProps) {
+  const { t } = useTranslation();
+  const { setNo, input } = row;
+  const form = useSetForm({ input, fields, write: onLog, onSaved: () => Keyboard.dismiss() });
+  const errorMessages = fields.flatMap((field) => form.getError(field) ?? []);
+
+  return (
+    <View>
+      <View style={tableStyles.row}>
+        <SetLabelCells row={row} />
+        {fields.map((field) => (
+          <Input
+            key={field}
+            {...getKeypadProps(field)}
+            label={joinLabel(t('session.set', { setNo }), t(`session.fields.${field}`))}
+            value={input[field]}
+            placeholder="—"
+            onChangeText={(text) => onChange(field, text)}
+            isInvalid={form.getError(field) !== null}
+            maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+            style={[
+              styles.input,
+              tableStyles[field],
+              isNext ? styles.nextInput : styles.laterInput,
+            ]}
+          />
+        ))}
+        <Touchable
+          aria-label={t('session.logSet', { setNo })}
+          onPress={form.submitSet}
+          style={tableStyles.tick}
+        >
+          {isNext ? (
+            <View style={styles.nextTick}>
+              <Icon icon={Check} size={18} color={colors.train} />
+            </View>
+          ) : (
+            <Tick isChecked={false} color={colors.train} />
+          )}
+        </Touchable>
+      </View>
+      {errorMessages.map((message) => (
+        <View key={message} style={styles.error}>
+          <InlineError message={message} />
+        </View>
+      ))}
+      {form.hasSaveFailed && <SaveError onRetry={form.submitSet} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    fontFamily: typography.figure.fontFamily,
+    fontSize: typography.figure.fontSize,
+    textAlign: 'center',
+  },
+  nextInput: { borderColor: colors.train },
+  laterInput: { color: colors.textTertiary },
+  nextTick: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.train,
+    boxShadow: createGlow(colors.train, 12),
+  },
+  error: { paddingVertical: spacing.xs, paddingRight: spacing.sm },
+});

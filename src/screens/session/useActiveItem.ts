@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import { findIncompleteIndex, type SessionItem } from '../../domain/sessionItems';
+
+export interface ActiveItem {
+  /** -1 when every item is complete and none is pinned. */
+  index: number;
+  /** Keeps the item active even if it is complete. */
+  pinAt: (index: number) => void;
+  /** Keeps the item active until it is complete, then advances. */
+  resumeAt: (index: number) => void;
+}
+
+function findLatestLoggedIndex(items: readonly SessionItem[]): number {
+  const latestTimes = items.map(({ setLogs }) =>
+    Math.max(0, ...setLogs.map(({ loggedAt }) => loggedAt)),
+  );
+  return latestTimes.indexOf(Math.max(...latestTimes));
+}
+
+export function useActiveItem(items: readonly SessionItem[]): ActiveItem {
+  const [cursor, setCursor] = useState(() => ({
+    index: findLatestLoggedIndex(items),
+    isPinned: false,
+  }));
+  const isPinned = cursor.isPinned && cursor.index < items.length;
+  return {
+    index: isPinned ? cursor.index : findIncompleteIndex(items, cursor.index),
+    pinAt: (index) => setCursor({ index, isPinned: true }),
+    resumeAt: (index) => setCursor({ index, isPinned: false }),
+  };
+}

@@ -25,7 +25,7 @@ const en = {
     minutes: '{{value}}\u00A0min',
   },
   perSide: '{{target}} each side',
-  perHand: 'load\u00A0per\u00A0hand',
+  perHand: 'Load per hand',
   lastTime: 'last time {{value}}',
   columns: {
     setNo: 'Set',
@@ -109,7 +109,7 @@ const de: Translation<typeof en> = {
     minutes: '{{value}}\u00A0Min.',
   },
   perSide: '{{target}} je Seite',
-  perHand: 'Gewicht\u00A0pro\u00A0Hand',
+  perHand: 'Gewicht pro Hand',
   lastTime: 'zuletzt {{value}}',
   columns: {
     setNo: 'Nr.',

@@ -70,7 +70,9 @@ export function ProgrammeNode({ date, isFirst, isLast, onPreview }: ProgrammeNod
         <View style={[styles.line, isLast && styles.hiddenLine]} />
       </View>
       <View style={styles.text}>
-        <Text variant="subheading">{shownPlan.name[language]}</Text>
+        <Text variant="subheading" maxFontSizeMultiplier={1.6}>
+          {shownPlan.name[language]}
+        </Text>
         <Text variant="caption" color={colors.textSecondary}>
           {details}
         </Text>

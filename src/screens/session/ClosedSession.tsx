@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SessionHeader } from './SessionHeader';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { goBack } from '../../components/Header';
@@ -13,6 +13,7 @@ import { SaveError } from '../../components/InlineError';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import type { IsoDate } from '../../domain/dates';
 import { type SessionPlan, sumVolumeKg } from '../../domain/sessions';
 import { useApp } from '../../hooks/useApp';
@@ -57,19 +58,7 @@ export function ClosedSession({ date, plan, status }: ClosedSessionProps) {
     <Screen
       accent={colors.train}
       header={<SessionHeader date={date} plan={plan} status={status} />}
-      footer={
-        <>
-          {save.hasFailed && <SaveError onRetry={save.retry} />}
-          <ButtonRow>
-            <Button
-              variant="quiet"
-              label={t('session.reopen')}
-              onPress={() => save.run(() => reopenSession(app, date))}
-            />
-            <Button label={t('common.close')} onPress={goBack} />
-          </ButtonRow>
-        </>
-      }
+      footer={<Button label={t('common.close')} onPress={goBack} />}
     >
       {setLogs.length === 0 ? (
         <EmptyState icon={Dumbbell} message={t(`session.summary.${status}`)} />
@@ -97,6 +86,15 @@ export function ClosedSession({ date, plan, status }: ClosedSessionProps) {
           onPress={() => router.navigate(`/exercises/${item.target.exerciseId}`)}
         />
       ))}
+      {/* Outside the footer, where a double tap on Skip would press it. */}
+      <View style={styles.reopen}>
+        {save.hasFailed && <SaveError onRetry={save.retry} />}
+        <TextButton
+          icon={Undo2}
+          label={t('session.reopen')}
+          onPress={() => save.run(() => reopenSession(app, date))}
+        />
+      </View>
     </Screen>
   );
 }
@@ -104,4 +102,5 @@ export function ClosedSession({ date, plan, status }: ClosedSessionProps) {
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginBottom: spacing.sm },
   total: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  reopen: { paddingTop: spacing.sm },
 });

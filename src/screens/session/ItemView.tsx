@@ -57,6 +57,7 @@ export function ItemView(props: ItemViewProps) {
 
   const fields = getSetFields(exercise);
   const rows = listSetRows({ item, lastTimeSets, drafts, fields, language });
+  const isLoadPerHand = exercise.equipment === 'dumbbell' && fields.includes('load');
   const nextRow = rows.find(({ setLog }) => !setLog);
 
   function addSet() {
@@ -73,11 +74,8 @@ export function ItemView(props: ItemViewProps) {
             {name}
           </Text>
           <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.5}>
-            {joinDetails(
-              formatTarget(target),
-              target.loadHint?.[language],
-              exercise.equipment === 'dumbbell' && t('session.perHand'),
-            )}
+            {joinDetails(formatTarget(target), target.loadHint?.[language])}
+            {isLoadPerHand && `\n${t('session.perHand')}`}
           </Text>
         </View>
         <IconButton

@@ -1,5 +1,5 @@
-import { MENU_STRINGS } from '../../dev/menu/strings';
 import { expect, test } from './fixtures';
+import { MENU_STRINGS } from '../../dev/menu/strings';
 
 test('sample data loads after a confirmation', async ({
   page,

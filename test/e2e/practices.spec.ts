@@ -87,10 +87,23 @@ test('a launch returns to a running stretch', async ({
   await checkScreen('timer-stopped');
 });
 
-test('a caution precedes a long breath hold', async ({ page, t, openApp, checkScreen }) => {
-  await openApp({ url: '/timer?practiceId=four-seven-eight' });
+test('a practice with a caution starts without notification permission', async ({
+  page,
+  t,
+  openApp,
+  checkScreen,
+  pressControl,
+}) => {
+  await openApp({
+    url: '/timer?practiceId=four-seven-eight',
+    standIns: { notifications: 'denied' },
+  });
   await expect(page.getByText(t('common.caution'))).toBeInViewport();
   await checkScreen('timer-ready-caution');
+  await pressControl(t('timer.start'));
+
+  await expect(page.getByText(t('timer.noChimeWhenLocked'))).toBeVisible();
+  await checkScreen('timer-denied');
 });
 
 test('a past day takes and deletes practice logs', async ({

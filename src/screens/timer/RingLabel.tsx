@@ -6,7 +6,7 @@ import { colors, fonts, spacing } from '../../theme';
 /** The text must stay inside the disc, whose size does not follow the font scale. */
 const MAX_FONT_SCALE = 1.1;
 const SMALL_RING_SIZE = 220;
-const FONT_SIZE_RATIOS = { cue: 0.08, figure: 0.18 };
+const FONT_SIZE_RATIOS = { cue: 0.077, figure: 0.18 };
 
 interface RingLabelProps {
   ringSize: number;

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-evenly',
     gap: spacing.sm + spacing.xs,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
   },
   text: { gap: spacing.sm },
 });

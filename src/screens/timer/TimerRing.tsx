@@ -12,7 +12,7 @@ import { colors, radii } from '../../theme';
 
 /** The diameter of the expanded disc, relative to the track. */
 const MAX_DISC_RATIO = 0.84;
-const MIN_SCALE = 0.7;
+const MIN_SCALE = 0.73;
 
 interface TimerRingProps {
   size: number;

@@ -62,6 +62,13 @@ export class BackupError extends Error {
   }
 }
 
+/** The damage that a backup made now would lack. It always holds the current settings. */
+export function listOmissions(damage: readonly Damage[]): Damage[] {
+  return damage.filter(
+    ({ type }) => type !== 'settings' && BACKUP_TYPES.some((backupType) => backupType === type),
+  );
+}
+
 /** Null when `backup` holds no dated record. */
 export function getDateRange({ records }: Backup): { first: IsoDate; last: IsoDate } | null {
   const dates = new Set<IsoDate>();

@@ -6,7 +6,13 @@ import { updateSettings } from './settings';
 import { dismissToast, showToast } from './toast';
 import { getBundledExercise } from '../content/exercises';
 import { getPractice } from '../content/practices';
-import { type Backup, BackupError, MAX_BACKUP_BYTES, toRestoredRecords } from '../domain/backup';
+import {
+  type Backup,
+  BackupError,
+  listOmissions,
+  MAX_BACKUP_BYTES,
+  toRestoredRecords,
+} from '../domain/backup';
 import { toIsoDate } from '../domain/dates';
 import type { ProgressListener } from '../domain/progressListener';
 import { EMPTY_RECORDS, flattenRecords, type RecordSet } from '../domain/records';
@@ -16,7 +22,7 @@ import { decodeBackup } from '../storage/backup/decodeBackup';
 import { encodeBackup } from '../storage/backup/encodeBackup';
 import type { BundledContent } from '../storage/backup/integrity';
 
-const BUNDLED_CONTENT: BundledContent = {
+export const BUNDLED_CONTENT: BundledContent = {
   hasExercise: (id) => getBundledExercise(id) !== undefined,
   hasPractice: (id) => getPractice(id) !== undefined,
 };
@@ -25,7 +31,7 @@ const BUNDLED_CONTENT: BundledContent = {
 export async function shareBackup(app: AppContext, onProgress?: ProgressListener): Promise<void> {
   const state = await loadAllRecords(app);
   const createdAt = Date.now();
-  const backup = { createdAt, damage: state.damage, records: flattenRecords(state) };
+  const backup = { createdAt, damage: listOmissions(state.damage), records: flattenRecords(state) };
   await app.services.fileExchange.shareFile({
     name: `askesis-backup-${toIsoDate(createdAt)}.json`,
     mimeType: 'application/json',

@@ -21,7 +21,7 @@ const en = {
     heartSample: 'Heart rates',
   },
   preparing: 'Preparing the file',
-  shareFailed: 'The file could not be made. Check that the phone has free space, then try again.',
+  shareFailed: 'Could not make the file. Check the phone’s free space.',
   fileWillLack: 'The file will lack',
   save: {
     title: 'Save a backup',
@@ -41,13 +41,12 @@ const en = {
     createdAt: 'Backup of {{date}}, {{time}}',
     noDatedRecords: 'No days recorded',
     lacks: 'This backup lacks',
-    replaces: 'This replaces everything on this phone and cannot be undone.',
+    replaces: 'This replaces all your data in Askesis and cannot be undone.',
     relink: 'Health data and your ring need to be linked again.',
     confirm: 'Restore',
     confirmReplace: 'Replace my data',
     restoring: 'Restoring',
-    failed:
-      'The backup could not be restored. Check that the phone has free space, then try again.',
+    failed: 'Could not restore. Check the phone’s free space.',
     done: 'Backup restored',
     doneWithoutReminders:
       'Backup restored. Notifications are not allowed, so your reminders are off.',
@@ -99,12 +98,13 @@ const en = {
   erase: {
     title: 'Erase all data',
     subtitle: 'Returns Askesis to its first launch',
-    warning: 'This deletes every record, reminder and setting on this phone. It cannot be undone.',
+    warning: 'This deletes every record, reminder and setting in Askesis. It cannot be undone.',
     backupFirst: 'Save a backup first',
+    checkFile: 'Check that the file is saved before you erase.',
     wordLabel: 'Type {{word}} to confirm',
     wrongWord: 'Type the word {{word}}.',
     confirm: 'Erase everything',
-    failed: 'Your data could not be erased. Try again.',
+    failed: 'Could not erase. Try again.',
   },
   damage: {
     title: 'Unreadable records',
@@ -151,8 +151,7 @@ const de: Translation<typeof en> = {
     heartSample: 'Pulswerte',
   },
   preparing: 'Datei wird erstellt',
-  shareFailed:
-    'Die Datei ließ sich nicht erstellen. Prüfe, ob das Telefon freien Speicher hat, und versuch es erneut.',
+  shareFailed: 'Datei nicht erstellt. Prüfe den freien Speicher.',
   fileWillLack: 'In der Datei fehlen',
   save: {
     title: 'Sicherung speichern',
@@ -172,13 +171,12 @@ const de: Translation<typeof en> = {
     createdAt: 'Sicherung vom {{date}}, {{time}}',
     noDatedRecords: 'Keine Tage erfasst',
     lacks: 'In dieser Sicherung fehlen',
-    replaces: 'Das ersetzt alles auf diesem Telefon und lässt sich nicht rückgängig machen.',
+    replaces: 'Das ersetzt all deine Daten in Askesis und lässt sich nicht rückgängig machen.',
     relink: 'Gesundheitsdaten und deinen Ring musst du neu verbinden.',
     confirm: 'Einspielen',
     confirmReplace: 'Daten ersetzen',
     restoring: 'Wird eingespielt',
-    failed:
-      'Die Sicherung ließ sich nicht einspielen. Prüfe, ob das Telefon freien Speicher hat, und versuch es erneut.',
+    failed: 'Einspielen nicht möglich. Prüfe den freien Speicher.',
     done: 'Sicherung eingespielt',
     doneWithoutReminders:
       'Sicherung eingespielt. Mitteilungen sind nicht erlaubt, deshalb sind deine Erinnerungen aus.',
@@ -239,12 +237,13 @@ const de: Translation<typeof en> = {
     title: 'Alle Daten löschen',
     subtitle: 'Setzt Askesis auf den ersten Start zurück',
     warning:
-      'Das löscht alle Einträge, Erinnerungen und Einstellungen auf diesem Telefon. Es lässt sich nicht rückgängig machen.',
+      'Das löscht alle Einträge, Erinnerungen und Einstellungen in Askesis. Es lässt sich nicht rückgängig machen.',
     backupFirst: 'Vorher sichern',
+    checkFile: 'Prüfe vor dem Löschen, ob die Datei gespeichert ist.',
     wordLabel: 'Gib zur Bestätigung {{word}} ein',
     wrongWord: 'Gib das Wort {{word}} ein.',
     confirm: 'Alles löschen',
-    failed: 'Deine Daten ließen sich nicht löschen. Versuch es erneut.',
+    failed: 'Löschen nicht möglich. Versuch es erneut.',
   },
   damage: {
     title: 'Unlesbare Einträge',

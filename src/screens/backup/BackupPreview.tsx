@@ -53,7 +53,9 @@ export function BackupPreview({ backup }: { backup: Backup }) {
             <Text variant="caption" color={colors.textSecondary}>
               {t(`backup.types.${type}`)}
             </Text>
-            <Text variant="figure">{formatNumber(records[type].length)}</Text>
+            <Text variant="figure" style={styles.count}>
+              {formatNumber(records[type].length)}
+            </Text>
           </View>
         ))}
       </Card>
@@ -64,11 +66,11 @@ export function BackupPreview({ backup }: { backup: Backup }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
   heading: { gap: spacing.xs, paddingBottom: spacing.sm + spacing.xs },
+  count: { marginLeft: 'auto' },
   countRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingVertical: spacing.sm,
     borderTopWidth: StyleSheet.hairlineWidth,

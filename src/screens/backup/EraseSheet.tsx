@@ -29,6 +29,7 @@ export function EraseSheet({ onClose }: { onClose: () => void }) {
   const word = ERASE_WORDS[useFormatter().language];
   const [typedText, setTypedText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [wasShared, setWasShared] = useState(false);
   const isConfirmed = isEraseWord(typedText);
   const isBackingUp = backupTask.percent !== null;
 
@@ -55,9 +56,15 @@ export function EraseSheet({ onClose }: { onClose: () => void }) {
       <Text color={colors.textSecondary}>{t('backup.erase.warning')}</Text>
       <OmissionNotice />
       <View style={styles.backup}>
-        <BackupButton variant="outline" label={t('backup.erase.backupFirst')} task={backupTask} />
+        <BackupButton
+          variant="outline"
+          label={t('backup.erase.backupFirst')}
+          task={backupTask}
+          onShared={() => setWasShared(true)}
+        />
         <Text variant="caption" color={colors.textTertiary} isCentered>
-          {lastBackupLabel}
+          {/* A cancelled share sheet cannot be told from a saved file. */}
+          {wasShared ? t('backup.erase.checkFile') : lastBackupLabel}
         </Text>
       </View>
       <Field

@@ -82,12 +82,12 @@ export function RestoreSheet({ onClose }: { onClose: () => void }) {
         <Text color={colors.textSecondary}>{t('backup.restore.introduction')}</Text>
       )}
       {backup && isReplacing && <Text>{t('backup.restore.replaces')}</Text>}
-      {backup && <BackupPreview backup={backup} />}
       {hadLinks && (
         <Text variant="caption" color={colors.textSecondary}>
           {t('backup.restore.relink')}
         </Text>
       )}
+      {backup && <BackupPreview backup={backup} />}
     </Sheet>
   );
 }

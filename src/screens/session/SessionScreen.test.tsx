@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { readStoredRecords } from '../../../test/launchApp';
+import { buildSessionOn } from '../../../test/progressRecords';
 import { TODAY } from '../../../test/records';
 import {
   pressControl,
@@ -94,6 +95,29 @@ test('Add set adds a row', async () => {
   await pressControl('Add set');
 
   expect(screen.getByRole('button', { name: 'Log set 4' })).toBeOnTheScreen();
+});
+
+test('a removed exercise leaves the session', async () => {
+  await renderApp({ url });
+  await pressControl('Session options');
+  await pressControl(/^Remove exercise/);
+
+  expect(screen.queryByText('Goblet squat')).toBeNull();
+});
+
+test('a skipped session can be reopened', async () => {
+  await renderApp({ url });
+  await pressControl('Skip');
+  await pressControl('Reopen');
+
+  expect(screen.getByText('Day 1 · Planned')).toBeOnTheScreen();
+});
+
+test('a session whose status write was lost still shows as in progress', async () => {
+  const records = { session: [buildSessionOn(TODAY, 'planned')], setLog: [buildLoggedSet()] };
+  await renderApp({ url, records });
+
+  expect(screen.getByText('Day 1 · In progress')).toBeOnTheScreen();
 });
 
 test('an added exercise joins the session', async () => {

@@ -17,6 +17,8 @@ interface HeaderProps {
   title: string;
   subtitle?: string;
   hasBackButton?: boolean;
+  /** Takes the place of the back button, on a tab. */
+  leadingAction?: IconButtonProps;
   action?: IconButtonProps;
   /** Arrows on both sides of the title. */
   stepper?: { previous: StepButton; next: StepButton };
@@ -29,7 +31,15 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function Header({ eyebrow, title, subtitle, hasBackButton, action, stepper }: HeaderProps) {
+export function Header({
+  eyebrow,
+  title,
+  subtitle,
+  hasBackButton,
+  leadingAction,
+  action,
+  stepper,
+}: HeaderProps) {
   const { t } = useTranslation();
   const accent = useAccent();
   const titleInset = stepper ? sizes.touchTarget + EDGE_PADDING : sizes.screenMargin;
@@ -41,6 +51,7 @@ export function Header({ eyebrow, title, subtitle, hasBackButton, action, steppe
           {hasBackButton && (
             <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
           )}
+          {leadingAction && <IconButton {...leadingAction} />}
         </View>
         <Text
           variant="eyebrow"

@@ -12,6 +12,9 @@ const KEYBOARD_OFFSET = 72;
 /** Drawn over the bottom of the content, which keeps it clear of the footer and the tab bar. */
 export const ToastSlotContext = createContext<ReactNode>(null);
 
+/** True inside the tabs, whose bar already covers the bottom inset. */
+export const HasTabBarContext = createContext(false);
+
 interface ScreenProps {
   accent?: string;
   header?: ReactNode;
@@ -34,7 +37,8 @@ export function Screen({
 }: ScreenProps) {
   const toast = use(ToastSlotContext);
   const insets = useSafeAreaInsets();
-  const paddingBottom = footer ? Math.max(insets.bottom, spacing.md) : insets.bottom;
+  const bottomInset = footer ? Math.max(insets.bottom, spacing.md) : insets.bottom;
+  const paddingBottom = use(HasTabBarContext) ? 0 : bottomInset;
 
   return (
     <AccentContext value={accent}>

@@ -4,7 +4,7 @@ import { sizes, typography } from '../theme';
 import { Text } from './Text';
 
 /** An upper bound for the mean advance of an uppercase title glyph, tracking included. */
-const GLYPH_WIDTH = 18.5;
+const GLYPH_WIDTH = 19.5;
 const MAX_FONT_SCALE = 1.2;
 
 interface TitleProps {

@@ -17,6 +17,7 @@ const DATE_PATTERNS = {
   weekdayDayMonth: { en: 'EEEE d MMMM', de: 'EEEE, d. MMMM' },
   weekdayDayMonthShort: { en: 'EEE d MMM', de: 'EEEEEE, d. MMM' },
   full: { en: 'EEEE d MMMM yyyy', de: 'EEEE, d. MMMM yyyy' },
+  month: { en: 'LLLL', de: 'LLLL' },
   monthYear: { en: 'MMMM yyyy', de: 'MMMM yyyy' },
 } satisfies Record<string, Localized>;
 

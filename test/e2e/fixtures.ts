@@ -5,7 +5,7 @@ import { STAND_IN_SETTINGS_KEY, type StandInSettings } from '../../dev/menu/stan
 import type { Language } from '../../src/domain/language';
 import { createI18n } from '../../src/i18n/createI18n';
 import { createStorageEntries, DEFAULT_NOW, type InitialData } from '../records';
-import { listControlProblems, scaleText } from './pageScripts';
+import { areCanvasesSized, listControlProblems, scaleText } from './pageScripts';
 
 /** Longer than a sheet's opening and resizing. */
 const ANIMATION_MS = 450;
@@ -99,6 +99,7 @@ export const test = base.extend<PreviewOptions & PreviewFixtures>({
 
   checkScreen: ({ page, fontScale, screenshotDirectory }, provide) =>
     provide(async (name) => {
+      await page.waitForFunction(areCanvasesSized);
       await page.waitForTimeout(ANIMATION_MS);
       if (fontScale !== 1) {
         await page.evaluate(scaleText, fontScale);

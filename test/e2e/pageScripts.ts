@@ -1,5 +1,12 @@
 // These functions run inside the page, so each must be self-contained.
 
+/** Skia sizes a canvas just before it first draws on it. */
+export function areCanvasesSized(): boolean {
+  return [...document.querySelectorAll('canvas')].every(
+    ({ width, clientWidth }) => clientWidth === 0 || width === clientWidth * devicePixelRatio,
+  );
+}
+
 /** Lists the controls without a role, without a name, under 44 points or wider than the screen. */
 export function listControlProblems(): string[] {
   const MIN_TARGET_SIZE = 44;

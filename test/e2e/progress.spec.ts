@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { createSampleHistory } from '../../dev/sampleHistory';
 import { buildPracticeOn, buildSetOn } from '../progressRecords';
 import { TODAY } from '../records';
@@ -7,20 +5,8 @@ import { expect, test } from './fixtures';
 
 const url = '/progress';
 
-/** Skia sizes a canvas when it first draws, which can be long after the text has appeared. */
-async function waitForCharts(page: Page, chartTitle: string): Promise<void> {
-  await expect(page.getByRole('heading', { name: chartTitle })).toBeVisible();
-  await page.waitForFunction(() => {
-    const canvases = Array.from(document.querySelectorAll('canvas'));
-    const isSized = ({ width, clientWidth }: HTMLCanvasElement) =>
-      width === clientWidth * devicePixelRatio;
-    return canvases.every(isSized);
-  });
-}
-
 test('progress without records', async ({ page, t, openApp, checkScreen, pressControl }) => {
   await openApp({ url });
-  await waitForCharts(page, t('progress.training.title'));
   await checkScreen('progress-week-empty');
   await pressControl(t('progress.month.name'), 'tab');
   await checkScreen('progress-month-empty');
@@ -40,7 +26,6 @@ test('a first week without load, then among loaded weeks', async ({
   ];
   await openApp({ url, records: { setLog, practiceLog: [buildPracticeOn('2027-01-05', 5)] } });
   await page.getByText(t('progress.practice.title')).scrollIntoViewIfNeeded();
-  await waitForCharts(page, t('progress.training.title'));
   await checkScreen('progress-mixed-load');
   await pressControl(t('progress.week.previous'));
   await checkScreen('progress-bodyweight');
@@ -57,7 +42,6 @@ test('a long history pages by week and month', async ({
   const records = createSampleHistory({ endDate: '2027-01-23', dayCount: 160, language });
   const settings = { programmeStart: '2017-01-09' };
   await openApp({ url, now: '2027-01-23T20:00:00+01:00', settings, records });
-  await waitForCharts(page, t('progress.training.title'));
   await checkScreen('progress-week');
   await pressControl(new RegExp(`^${t('progress.practice.title')}.*2026`));
   await checkScreen('progress-charts');

@@ -47,7 +47,7 @@ export function MonthSheet({ history, shownMonth, onSelect, onClose }: MonthShee
           <View key={month} style={styles.month}>
             <Chip
               role="radio"
-              label={formatDate(getMonthStart(month), 'monthYear').replace(` ${year}`, '')}
+              label={formatDate(getMonthStart(month), 'month')}
               accessibilityLabel={formatDate(getMonthStart(month), 'monthYear')}
               isSelected={month === shownMonth}
               onPress={() => selectMonth(month)}

@@ -2,12 +2,10 @@ import { router } from 'expo-router';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useContentWidth } from './layout';
 import type { PeriodNavigation } from './usePeriodNavigation';
 import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
 import { type IsoDate, isSameYear, toIsoMonth } from '../../domain/dates';
 import type { Period } from '../../domain/periods';
 import { joinDetails } from '../../i18n/formatters';
@@ -48,44 +46,35 @@ export function ProgressHeader({ navigation, onChooseMonth }: ProgressHeaderProp
   const weekTitle = useWeekTitle(period);
   const years = new Set([period.start.slice(0, 4), period.end.slice(0, 4)]);
   const needsYear = unit === 'week' && !isSameYear(period.start, history.end);
+  const hasEarlierMonth = toIsoMonth(history.start) < toIsoMonth(history.end);
+  const monthAction = {
+    icon: CalendarSearch,
+    label: t('progress.chooseMonth'),
+    onPress: onChooseMonth,
+  };
 
   return (
-    <View>
-      <Header
-        eyebrow={joinDetails(t('common.tabs.progress'), needsYear && [...years].join('/'))}
-        title={unit === 'week' ? weekTitle : formatDate(period.start, 'monthYear')}
-        action={{
-          icon: Settings,
-          label: t('progress.settings'),
-          onPress: () => router.navigate('/settings'),
-        }}
-        stepper={{
-          previous: {
-            label: t(`progress.${unit}.previous`),
-            onPress: navigation.showPrevious,
-            isDisabled: !navigation.hasPrevious,
-          },
-          next: {
-            label: t(`progress.${unit}.next`),
-            onPress: navigation.showNext,
-            isDisabled: !navigation.hasNext,
-          },
-        }}
-      />
-      {toIsoMonth(history.start) < toIsoMonth(history.end) && (
-        <View style={styles.leadingAction}>
-          <IconButton
-            icon={CalendarSearch}
-            label={t('progress.chooseMonth')}
-            onPress={onChooseMonth}
-          />
-        </View>
-      )}
-    </View>
+    <Header
+      eyebrow={joinDetails(t('common.tabs.progress'), needsYear && [...years].join('/'))}
+      title={unit === 'week' ? weekTitle : formatDate(period.start, 'monthYear')}
+      leadingAction={hasEarlierMonth ? monthAction : undefined}
+      action={{
+        icon: Settings,
+        label: t('progress.settings'),
+        onPress: () => router.navigate('/settings'),
+      }}
+      stepper={{
+        previous: {
+          label: t(`progress.${unit}.previous`),
+          onPress: navigation.showPrevious,
+          isDisabled: !navigation.hasPrevious,
+        },
+        next: {
+          label: t(`progress.${unit}.next`),
+          onPress: navigation.showNext,
+          isDisabled: !navigation.hasNext,
+        },
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // The header's slot for a back button, which a tab does not use.
-  leadingAction: { position: 'absolute', top: 0, left: 6 },
-});

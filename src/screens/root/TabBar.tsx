@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TABS } from './tabs';
 import { Icon } from '../../components/Icon';
@@ -9,14 +10,17 @@ import { colors, sizes, spacing } from '../../theme';
 
 interface TabBarProps {
   selectedIndex: number;
-  bottomInset: number;
   onSelect: (routeName: string) => void;
 }
 
-export function TabBar({ selectedIndex, bottomInset, onSelect }: TabBarProps) {
+export function TabBar({ selectedIndex, onSelect }: TabBarProps) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottomInset, spacing.sm) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
       {TABS.map(({ routeName, labelKey, icon }, index) => {
         const isSelected = index === selectedIndex;
         const color = isSelected ? colors.primary : colors.textTertiary;

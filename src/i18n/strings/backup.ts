@@ -117,7 +117,7 @@ const en = {
     failedReadAdvice:
       'Where reading fails, nothing new can be saved. If you continue without those records, they stay hidden for good.',
     permanentAdvice:
-      'An earlier backup may hold them, but restoring it replaces your newer records.',
+      'An earlier backup may hold these records, but restoring it replaces your newer ones.',
     read_failed: 'Reading failed',
     corrupt_key: 'Damaged',
     invalid_records_one: '{{count}} damaged record',

@@ -18,7 +18,8 @@ try {
     if (!hasPassed) process.exitCode = 1;
   }
   const megabytes = measureBytecode(projectDirectory, 'ios') / 1e6;
-  console.log(`iOS bytecode: ${megabytes.toFixed(2)} MB`);
+  // With source maps, hermesc omits the debug information that a plain export includes.
+  console.log(`iOS bytecode without debug information: ${megabytes.toFixed(2)} MB`);
 } finally {
   rmSync(projectDirectory, { recursive: true });
 }

@@ -32,7 +32,7 @@ test('level, start date and language are changed in sheets', async ({
   await pressControl(t('common.close'));
 
   await pressControl(matchPrefix(t('common.startDate')));
-  await pressControl(matchPrefix(`${t('common.startDate')},`));
+  await pressControl(matchPrefix(`${t('settings.firstDay')},`));
   await checkScreen('settings-start-date-sheet');
   await setWritesFailing(true);
   await pressControl(t('common.save'));

@@ -6,7 +6,7 @@ const en = {
   language: 'Language',
   training: 'Training',
   level: 'Level',
-  levelNote: 'Your day number stays the same. Past sessions keep their level.',
+  firstDay: 'Day 1',
   startDateNote: 'The programme counts its days from this date. Past sessions stay as they are.',
   programmeDay: 'Today is day {{dayIndex}}',
   startsIn_one: 'Starts tomorrow',
@@ -21,7 +21,7 @@ const de: Translation<typeof en> = {
   language: 'Sprache',
   training: 'Training',
   level: 'Stufe',
-  levelNote: 'Dein Programmtag bleibt gleich. Frühere Einheiten behalten ihre Stufe.',
+  firstDay: 'Tag 1',
   startDateNote:
     'Ab diesem Datum zählt das Programm seine Tage. Frühere Einheiten bleiben, wie sie sind.',
   programmeDay: 'Heute ist Tag {{dayIndex}}',

@@ -3,6 +3,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
@@ -31,7 +32,11 @@ export function PrivacyScreen() {
       {STATEMENTS.map(({ key, icon }) => (
         <Row
           key={key}
-          leading={<Icon icon={icon} />}
+          leading={
+            <View style={styles.icon}>
+              <Icon icon={icon} />
+            </View>
+          }
           title={t(`about.privacy.${key}.title`)}
           subtitle={t(`about.privacy.${key}.text`)}
         />
@@ -39,3 +44,7 @@ export function PrivacyScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { alignSelf: 'flex-start' },
+});

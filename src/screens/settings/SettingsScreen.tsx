@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageSheet } from './LanguageSheet';
-import { LevelSheet } from './LevelSheet';
 import { StartDateSheet } from './StartDateSheet';
 import { useProgrammeDayLabel } from './useProgrammeDayLabel';
 import { Header } from '../../components/Header';
@@ -20,6 +19,7 @@ import { updateSettings } from '../../store/settings';
 import { saveOrOfferRetry } from '../../store/toast';
 import { APP_VERSION } from '../about/appVersion';
 import { DataSection } from '../backup/DataSection';
+import { LevelSheet } from '../body/LevelSheet';
 import { DeviceSection } from '../devices/DeviceSection';
 import { ReminderSection } from '../reminders/ReminderSection';
 import { ReminderSheet } from '../reminders/ReminderSheet';

@@ -1,10 +1,10 @@
 import { DEFAULT_NOW } from './records';
-import { flattenRecords, type RecordList, type RecordType } from '../src/domain/records';
+import type { RecordList, RecordType } from '../src/domain/records';
 import type { KeyValueStorage } from '../src/services/keyValueStorage';
 import type { Services } from '../src/services/services';
 import { type AppContext, createAppContext } from '../src/store/appContext';
 import { startApp } from '../src/store/lifecycle';
-import { RecordStore } from '../src/store/recordStore';
+import { readAllRecords } from './storedRecords';
 
 const stopFunctions: (() => void)[] = [];
 
@@ -34,8 +34,5 @@ export async function readStoredRecords<Type extends RecordType>(
   storage: KeyValueStorage,
   type: Type,
 ): Promise<RecordList<Type>> {
-  const store = new RecordStore(storage);
-  await store.open('0000-00');
-  for (const month of store.state.getState().pendingMonths) await store.loadMonth(month);
-  return flattenRecords(store.state.getState())[type];
+  return (await readAllRecords(storage))[type];
 }

@@ -1,3 +1,5 @@
+import { buildPracticeLog } from './practices';
+import { buildLoggedSet } from './trainingRecords';
 import type { IsoDate } from '../src/domain/dates';
 import type { PracticeLog } from '../src/domain/practices';
 import type { Session, SessionStatus, SetLog } from '../src/domain/sessions';
@@ -17,19 +19,9 @@ export function buildSessionOn(date: IsoDate, status: SessionStatus): Session {
 }
 
 export function buildSetOn(date: IsoDate, reps: number, loadKg: number | null): SetLog {
-  return {
-    id: `set-${date}-${reps}`,
-    sessionId: `session-${date}`,
-    date,
-    exerciseId: 'push-up',
-    setNo: 1,
-    reps,
-    loadKg,
-    durationSeconds: null,
-    loggedAt: 0,
-  };
+  return buildLoggedSet({ id: `set-${date}-${reps}`, date, reps, loadKg });
 }
 
 export function buildPracticeOn(date: IsoDate, minutesDone: number): PracticeLog {
-  return { id: `practice-${date}`, date, practiceId: 'sitting', minutesPlanned: 20, minutesDone };
+  return buildPracticeLog({ id: `practice-${date}`, date, minutesPlanned: 20, minutesDone });
 }

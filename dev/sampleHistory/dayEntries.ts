@@ -11,7 +11,10 @@ const EVENTS: Sentences = [
   { en: 'The train was late and I let it be late.', de: 'Der Zug kam zu spät, und ich ließ ihn.' },
   { en: 'I called my father at last.', de: 'Ich habe endlich meinen Vater angerufen.' },
   { en: 'I put off the hard task until four.', de: 'Das Schwere habe ich bis vier aufgeschoben.' },
-  { en: 'Mara disagreed, and she was right.', de: 'Mara hat widersprochen, und sie hatte recht.' },
+  {
+    en: 'A colleague disagreed, and she was right.',
+    de: 'Eine Kollegin hat widersprochen, und sie hatte recht.',
+  },
   { en: 'I trained although I did not feel like it.', de: 'Ich habe auch ohne Lust trainiert.' },
   { en: 'A long walk by the river, no phone.', de: 'Lange am Fluss spaziert, ohne Telefon.' },
   { en: 'I said no without three excuses.', de: 'Ich habe Nein gesagt, ohne drei Ausreden.' },

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
+import { appLifecycle } from './appLifecycle';
 import { createNotifier } from './notifier';
 import appConfig from '../../app.json';
 import { WEEKDAYS } from '../domain/dates';
@@ -144,6 +145,15 @@ test.each([
     shouldShowBanner: isShown,
     shouldPlaySound: isShown,
   });
+});
+
+test('the end chime sounds while iOS holds the app inactive', async () => {
+  jest.spyOn(appLifecycle, 'isForeground').mockReturnValueOnce(false);
+  createNotifier();
+  const handler = library.setNotificationHandler.mock.lastCall?.[0];
+  const { notification } = buildResponse(TIMER_NOTIFICATION_ID);
+
+  expect(await handler?.handleNotification(notification)).toMatchObject({ shouldPlaySound: true });
 });
 
 test('a press reports the reminder id without its weekday suffix', () => {

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
+import { appLifecycle } from './appLifecycle';
 import { type ClockTime, SECOND_MS, splitClockTime, type Weekday, WEEKDAYS } from '../domain/dates';
 import {
   type NotificationPermission,
@@ -63,13 +64,16 @@ async function cancelRequests(id: string, keptIdentifiers: readonly string[] = [
   }
 }
 
-/** In the foreground the Timer plays its own chime, so its notification stays silent. */
+/**
+ * In the foreground the Timer plays its own chime, so its notification stays silent. iOS also asks
+ * while the app is inactive, where the Timer does not chime.
+ */
 function getForegroundBehavior({ request }: Notifications.Notification) {
-  const isReminder = request.identifier !== TIMER_NOTIFICATION_ID;
+  const isShown = request.identifier !== TIMER_NOTIFICATION_ID || !appLifecycle.isForeground();
   return Promise.resolve({
-    shouldShowBanner: isReminder,
-    shouldShowList: isReminder,
-    shouldPlaySound: isReminder,
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+    shouldPlaySound: isShown,
     shouldSetBadge: false,
   });
 }

@@ -20,6 +20,9 @@ export type Weekday = (typeof WEEKDAYS)[number];
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 
+/** Before this hour the user's evening may still be going on, although its date has ended. */
+export const LATE_NIGHT_END_HOUR = 4;
+
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 export function isIsoDate(text: string): boolean {

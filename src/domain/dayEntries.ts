@@ -3,9 +3,6 @@ import { getReadingId } from './readings';
 
 export const MAX_REFLECTION_LENGTH = 10_000;
 
-/** Before this hour, Today still offers yesterday's reflection. */
-export const LATE_REFLECTION_END_HOUR = 4;
-
 export interface DayEntry {
   date: IsoDate;
   readingId: number;

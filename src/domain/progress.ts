@@ -1,6 +1,7 @@
 import { type IsoDate, toIsoMonth } from './dates';
 import { isInPeriod, listDates, listMonths, type Period } from './periods';
 import { EMPTY_DATED_RECORDS, type GroupedRecords } from './records';
+import { sumVolumeKg } from './sessions';
 import { listDoneTasks, type Task } from './tasks';
 
 type MonthRecords = GroupedRecords['months'];
@@ -33,7 +34,7 @@ export function getWeekTotals(months: MonthRecords, week: Period): WeekTotals {
   const practices = records.flatMap(({ practiceLog }) => practiceLog.filter(isInWeek));
   return {
     week,
-    volumeKg: sets.reduce((sum, { reps, loadKg }) => sum + reps * (loadKg ?? 0), 0),
+    volumeKg: sumVolumeKg(sets),
     setCount: sets.length,
     practiceMinutes: practices.reduce((sum, { minutesDone }) => sum + minutesDone, 0),
     practiceCount: practices.length,

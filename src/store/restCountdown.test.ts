@@ -54,6 +54,13 @@ test.each([
   expect(app.restCountdown.getState()).toBeNull();
 });
 
+test('a session that has crossed midnight still starts a countdown', async () => {
+  jest.setSystemTime(new Date(`${TODAY}T00:10:00`));
+  const { app } = await launchWithRest('2027-01-10');
+
+  expect(app.restCountdown.getState()).toMatchObject({ sessionDate: '2027-01-10' });
+});
+
 test('no countdown starts while the setting is off', async () => {
   const { app } = await launchWithRest();
   await setRestTimerEnabled(app, false);

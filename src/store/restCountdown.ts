@@ -1,6 +1,6 @@
 import type { AppContext, RestCountdown } from './appContext';
 import { getSettings, updateSettings } from './settings';
-import { type IsoDate, SECOND_MS } from '../domain/dates';
+import { type IsoDate, LATE_NIGHT_END_HOUR, SECOND_MS, shiftDate } from '../domain/dates';
 
 export const REST_EXTENSION_SECONDS = 30;
 
@@ -25,9 +25,11 @@ function runCountdown(app: AppContext, countdown: RestCountdown): void {
   pollRest(app, countdown);
 }
 
-/** Replaces a running countdown. A set of a past date starts none. */
+/** Replaces a running countdown. A set of a past date starts none, except late at night. */
 export function startRest(app: AppContext, sessionDate: IsoDate, restSeconds: number): void {
-  if (sessionDate !== app.clock.getState().today) return;
+  const { today, hour } = app.clock.getState();
+  const hasCrossedMidnight = sessionDate === shiftDate(today, -1) && hour < LATE_NIGHT_END_HOUR;
+  if (sessionDate !== today && !hasCrossedMidnight) return;
   if (restSeconds === 0 || !getSettings(app)?.restTimerEnabled) {
     dismissRest(app);
     return;

@@ -59,7 +59,7 @@ export function watchTimer(app: AppContext): () => void {
     feedback.setKeepAwake(status === 'running');
     if (!timer) return;
 
-    // A restored backup can name a practice that this version lacks and so cannot display.
+    // An update can remove the practice of a stored run, which then cannot be displayed.
     if (status === 'finished' || !getPractice(timer.practiceId)) {
       endTimer(app).catch(ignoreError);
     } else if (status === 'running') {

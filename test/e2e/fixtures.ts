@@ -5,7 +5,7 @@ import { STAND_IN_SETTINGS_KEY, type StandInSettings } from '../../dev/menu/stan
 import type { Language } from '../../src/domain/language';
 import { createI18n } from '../../src/i18n/createI18n';
 import { createStorageEntries, DEFAULT_NOW, type InitialData } from '../records';
-import { areCanvasesSized, listControlProblems, scaleText } from './pageScripts';
+import { areCanvasesSized, isPressable, listControlProblems, scaleText } from './pageScripts';
 
 /** Longer than a sheet's opening and resizing. */
 const ANIMATION_MS = 450;
@@ -16,6 +16,8 @@ export interface PreviewOptions {
   fontScale: number;
   /** Null when screens are checked without being captured. */
   screenshotDirectory: string | null;
+  /** Console errors that contain this text do not fail the test. */
+  expectedError: string | null;
 }
 
 interface OpenOptions extends InitialData {
@@ -45,13 +47,16 @@ export const test = base.extend<PreviewOptions & PreviewFixtures>({
   insets: [{ top: 0, bottom: 0 }, { option: true }],
   fontScale: [1, { option: true }],
   screenshotDirectory: [null, { option: true }],
+  expectedError: [null, { option: true }],
 
   /** Fails the test on any console error, uncaught error or request that leaves the preview. */
-  page: async ({ page, baseURL, insets }, provide) => {
+  page: async ({ page, baseURL, insets, expectedError }, provide) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.message}`));
     page.on('console', (message) => {
-      if (message.type() === 'error') problems.push(`Console error: ${message.text()}`);
+      const isExpected = expectedError !== null && message.text().includes(expectedError);
+      if (message.type() === 'error' && !isExpected)
+        problems.push(`Console error: ${message.text()}`);
     });
     await page.route(
       (url) => url.origin !== baseURL,
@@ -112,7 +117,10 @@ export const test = base.extend<PreviewOptions & PreviewFixtures>({
 
   pressControl: ({ page }, provide) =>
     provide(async (name, role = 'button') => {
-      await page.getByRole(role, { name, exact: true }).last().click();
+      const control = page.getByRole(role, { name, exact: true }).last();
+      // Playwright scrolls the page about while it retries a click that a closing sheet blocks.
+      await expect.poll(() => control.evaluate(isPressable), { intervals: [50] }).toBe(true);
+      await control.click();
     }),
 
   setWritesFailing: ({ page }, provide) =>

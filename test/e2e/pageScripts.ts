@@ -7,6 +7,12 @@ export function areCanvasesSized(): boolean {
   );
 }
 
+/** False while a sheet covers `control`, or while the screen ignores taps on it. */
+export function isPressable(control: Element): boolean {
+  const sheet = [...document.querySelectorAll('[role="dialog"]')].at(-1);
+  return (!sheet || sheet.contains(control)) && getComputedStyle(control).pointerEvents !== 'none';
+}
+
 /** Lists the controls without a role, without a name, under 44 points or wider than the screen. */
 export function listControlProblems(): string[] {
   const MIN_TARGET_SIZE = 44;

@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecentMeals } from './RecentMeals';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Field } from '../../components/Field';
-import { SaveError } from '../../components/InlineError';
+import { FormFooter } from '../../components/FormFooter';
 import { TimeField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { useSheet } from '../../components/useSheet';
@@ -72,20 +70,11 @@ export function MealSheet({ meal, onDelete, onClose }: MealSheetProps) {
       title={t(`meals.${kind}.${isNew ? 'add' : 'edit'}`)}
       hasUnsavedInput={description !== meal.description || dose !== (meal.dose ?? '')}
       footer={
-        <>
-          {save.hasFailed && <SaveError onRetry={submitMeal} />}
-          <ButtonRow>
-            {!isNew && (
-              <Button
-                variant="quiet"
-                isDestructive
-                label={t('common.delete')}
-                onPress={() => sheet.closeThen(() => onDelete(meal))}
-              />
-            )}
-            <Button label={t('common.save')} onPress={submitMeal} />
-          </ButtonRow>
-        </>
+        <FormFooter
+          hasSaveFailed={save.hasFailed}
+          onSave={submitMeal}
+          onDelete={isNew ? undefined : () => sheet.closeThen(() => onDelete(meal))}
+        />
       }
     >
       {mealType && (

@@ -77,6 +77,8 @@ export function AllReadingsScreen() {
         </ChipScroller>
       </View>
       <FlashList
+        // A new result starts at the top, and FlashList throws if it measures a row that has left.
+        key={readings.length}
         data={readings}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { formatWeekdays } from './formatWeekdays';
 import { WeekdayPicker } from './WeekdayPicker';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Field, FieldGroup } from '../../components/Field';
-import { InlineError, SaveError } from '../../components/InlineError';
+import { FormFooter } from '../../components/FormFooter';
+import { InlineError } from '../../components/InlineError';
 import { TimeField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { useSheet } from '../../components/useSheet';
@@ -53,20 +52,12 @@ export function ReminderSheet({ reminder, onClose }: ReminderSheetProps) {
   }
 
   const footer = (
-    <>
-      {save.hasFailed && <SaveError onRetry={submitReminder} />}
-      <ButtonRow>
-        {!isNew && (
-          <Button
-            variant="quiet"
-            isDestructive
-            label={t('common.delete')}
-            onPress={() => sheet.closeThen(deleteWithUndo)}
-          />
-        )}
-        <Button label={t('common.save')} isDisabled={error !== null} onPress={submitReminder} />
-      </ButtonRow>
-    </>
+    <FormFooter
+      hasSaveFailed={save.hasFailed}
+      isSaveDisabled={error !== null}
+      onSave={submitReminder}
+      onDelete={isNew ? undefined : () => sheet.closeThen(deleteWithUndo)}
+    />
   );
 
   return (

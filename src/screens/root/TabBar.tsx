@@ -52,5 +52,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.sm,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  tab: {
+    flexGrow: 1,
+    minWidth: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 });

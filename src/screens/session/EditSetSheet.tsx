@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getKeypadProps, useSetForm } from './useSetForm';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Field } from '../../components/Field';
-import { SaveError } from '../../components/InlineError';
+import { FormFooter } from '../../components/FormFooter';
 import { Sheet } from '../../components/Sheet';
 import { useSheet } from '../../components/useSheet';
 import type { SetLog } from '../../domain/sessions';
@@ -46,18 +44,11 @@ export function EditSetSheet({ setLog, onClose }: { setLog: SetLog; onClose: () 
       title={joinDetails(t('session.set', { setNo: setLog.setNo }), exercise.name[language])}
       hasUnsavedInput={fields.some((field) => input[field] !== storedInput[field])}
       footer={
-        <>
-          {form.hasSaveFailed && <SaveError onRetry={form.submitSet} />}
-          <ButtonRow>
-            <Button
-              variant="quiet"
-              isDestructive
-              label={t('common.delete')}
-              onPress={() => sheet.closeThen(removeSet)}
-            />
-            <Button label={t('common.save')} onPress={form.submitSet} />
-          </ButtonRow>
-        </>
+        <FormFooter
+          hasSaveFailed={form.hasSaveFailed}
+          onSave={form.submitSet}
+          onDelete={() => sheet.closeThen(removeSet)}
+        />
       }
     >
       {fields.map((field) => (

@@ -1,10 +1,10 @@
 import { DEFAULT_NOW } from './records';
+import { readAllRecords } from './storedRecords';
 import type { RecordList, RecordType } from '../src/domain/records';
 import type { KeyValueStorage } from '../src/services/keyValueStorage';
 import type { Services } from '../src/services/services';
 import { type AppContext, createAppContext } from '../src/store/appContext';
 import { startApp } from '../src/store/lifecycle';
-import { readAllRecords } from './storedRecords';
 
 const stopFunctions: (() => void)[] = [];
 

@@ -19,9 +19,14 @@ function ignoreRejection(promise: Promise<void>): void {
 export function createFeedback(): Feedback {
   // One player for the life of the app, so that leaving a screen does not cut the chime off.
   const player = createAudioPlayer(chimeAsset);
+  let isAudioModeSet = false;
 
   async function playChime() {
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+    // Once only, because Android resets its audio routing on every call.
+    if (!isAudioModeSet) {
+      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+      isAudioModeSet = true;
+    }
     // A player stays at its end position after playback.
     await player.seekTo(0);
     player.play();

@@ -54,7 +54,7 @@ export function Backdrop({ hour, isAnimated }: BackdropProps) {
 
   return (
     <View aria-hidden style={styles.backdrop}>
-      <Canvas style={styles.canvas}>
+      <Canvas colorSpace="srgb" style={styles.canvas}>
         <Fill>{effect && <Shader source={effect} uniforms={uniforms} />}</Fill>
       </Canvas>
     </View>

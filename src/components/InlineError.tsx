@@ -1,21 +1,19 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { StatusText } from './StatusText';
 import { TextButton } from './TextButton';
 
 export function InlineError({ message }: { message: string }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <View style={styles.error}>
       <Icon icon={CircleAlert} size={sizes.smallIcon} color={colors.error} />
-      <Text role="alert" variant="caption" color={colors.error} style={styles.message}>
+      <StatusText variant="caption" color={colors.error} style={styles.message}>
         {message}
-      </Text>
+      </StatusText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, radii, spacing, typography } from '../theme';
+import { addOpacity, colors, radii, spacing, typography } from '../theme';
 import { useAccent } from './accent';
 
 export interface InputProps extends TextInputProps {
@@ -19,7 +19,10 @@ export function Input({ label, isInvalid, style, onFocus, onBlur, ...props }: In
     <TextInput
       aria-label={label}
       keyboardAppearance="dark"
-      selectionColor={accent}
+      // Android paints the selection opaque, and iOS takes the caret's colour from it.
+      selectionColor={Platform.OS === 'android' ? addOpacity(accent, 0.35) : accent}
+      cursorColor={accent}
+      selectionHandleColor={accent}
       placeholderTextColor={colors.textTertiary}
       maxFontSizeMultiplier={2}
       {...props}

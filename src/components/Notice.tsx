@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { addOpacity, colors, spacing } from '../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { useAnnouncement } from './StatusText';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
@@ -12,11 +13,14 @@ interface NoticeProps {
   title?: string;
   message: string;
   icon?: LucideIcon;
+  /** For a notice that appears in answer to an action. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
 /** A caution or a banner in the warning colour. */
-export function Notice({ title, message, icon = TriangleAlert, action }: NoticeProps) {
+export function Notice({ title, message, icon = TriangleAlert, isAnnounced, action }: NoticeProps) {
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <Card style={styles.notice}>
       <Icon icon={icon} size={20} color={colors.warning} />

@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
@@ -14,6 +14,7 @@ import type { DateTimePickerProps } from '../services/dateTimePicker';
 import { useServices } from '../services/ServicesContext';
 import { colors, radii, spacing } from '../theme';
 import { useAccent } from './accent';
+import { ScrollToViewContext } from './scrollToView';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,7 +31,13 @@ function PickerField({ label, valueText, ...pickerProps }: PickerFieldProps) {
   const { DateTimePicker } = useServices();
   const { language } = useFormatter();
   const accent = useAccent();
+  const scrollToView = use(ScrollToViewContext);
+  const fieldRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
+
+  function revealPicker() {
+    if (isOpen && fieldRef.current) scrollToView?.(fieldRef.current);
+  }
 
   function togglePicker() {
     Keyboard.dismiss();
@@ -38,7 +45,11 @@ function PickerField({ label, valueText, ...pickerProps }: PickerFieldProps) {
   }
 
   return (
-    <View style={[styles.field, isOpen && { borderColor: accent }]}>
+    <View
+      ref={fieldRef}
+      onLayout={revealPicker}
+      style={[styles.field, isOpen && { borderColor: accent }]}
+    >
       <Touchable
         aria-label={`${label}, ${valueText}`}
         aria-expanded={isOpen}

@@ -1,13 +1,10 @@
 import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../theme';
 import { AccentContext } from './accent';
-
-/** Keeps a field's error or counter visible between the caret and the keyboard. */
-const KEYBOARD_OFFSET = 72;
+import { ScreenBody } from './ScreenBody';
 
 /** Drawn over the bottom of the content, which keeps it clear of the footer and the tab bar. */
 export const ToastSlotContext = createContext<ReactNode>(null);
@@ -45,19 +42,7 @@ export function Screen({
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
         {header}
         <View style={styles.content}>
-          {isScrollable ? (
-            <KeyboardAwareScrollView
-              bottomOffset={KEYBOARD_OFFSET}
-              keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="interactive"
-              style={styles.content}
-              contentContainerStyle={styles.scrollContent}
-            >
-              {children}
-            </KeyboardAwareScrollView>
-          ) : (
-            children
-          )}
+          {isScrollable ? <ScreenBody>{children}</ScreenBody> : children}
           {toast}
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -70,7 +55,6 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   content: { flex: 1 },
-  scrollContent: { flexGrow: 1, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
   footer: {
     gap: spacing.sm + spacing.xs,
     paddingHorizontal: sizes.screenMargin,

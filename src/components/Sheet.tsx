@@ -10,6 +10,7 @@ import { ButtonRow } from './ButtonRow';
 import { IconButton } from './IconButton';
 import { SheetBody } from './SheetBody';
 import { SheetFrame } from './SheetFrame';
+import { StatusText } from './StatusText';
 import { Text } from './Text';
 import type { SheetController } from './useSheet';
 
@@ -52,9 +53,7 @@ export function Sheet({
 
   const discardQuestion = (
     <>
-      <Text role="alert" isCentered>
-        {t('common.discardQuestion')}
-      </Text>
+      <StatusText isCentered>{t('common.discardQuestion')}</StatusText>
       <ButtonRow>
         <Button variant="quiet" isDestructive label={t('common.discard')} onPress={sheet.close} />
         <Button label={t('common.keepEditing')} onPress={() => setIsAskingToDiscard(false)} />
@@ -69,7 +68,7 @@ export function Sheet({
       onDismiss={confirmDismissal}
       onClosed={sheet.handleClosed}
     >
-      <View aria-modal onAccessibilityEscape={requestClose} style={styles.sheet}>
+      <View accessibilityViewIsModal onAccessibilityEscape={requestClose} style={styles.sheet}>
         <View
           style={styles.header}
           onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}

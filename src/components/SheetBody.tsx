@@ -1,10 +1,9 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
+import { ScrollToViewContext, useScrollToView } from './scrollToView';
 import { sizes, spacing } from '../theme';
-
-/** Leaves room for the label above the focused input. */
-const LABEL_HEIGHT = 32;
 
 interface SheetBodyProps {
   onContentHeightChange: (height: number) => void;
@@ -13,20 +12,16 @@ interface SheetBodyProps {
 
 /** The keyboard shrinks the sheet after an input has taken focus, so the body scrolls back to it. */
 export function SheetBody({ onContentHeightChange, children }: SheetBodyProps) {
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const { scrollRef, contentRef, scrollToView } = useScrollToView<ScrollView>();
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       // The library's type omits the null that it returns when no input has focus.
       const input = TextInput.State.currentlyFocusedInput() as View | null;
-      if (!input || !contentRef.current) return;
-      input.measureLayout(contentRef.current, (_left, top) =>
-        scrollRef.current?.scrollTo({ y: top - LABEL_HEIGHT }),
-      );
+      if (input) scrollToView(input);
     });
     return () => subscription.remove();
-  }, []);
+  }, [scrollToView]);
 
   return (
     <ScrollView
@@ -36,7 +31,7 @@ export function SheetBody({ onContentHeightChange, children }: SheetBodyProps) {
       onContentSizeChange={(_width, height) => onContentHeightChange(height)}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        {children}
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>
     </ScrollView>
   );

@@ -1,5 +1,6 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +29,7 @@ export function SheetFrame({
   children,
 }: SheetFrameProps) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
   const [isPresentable, setIsPresentable] = useState(false);
 
@@ -64,9 +66,13 @@ export function SheetFrame({
       closeOnPressBack
       onClose={() => closeHandlerRef.current()}
       customModalProps={{ statusBarTranslucent: true, navigationBarTranslucent: true }}
-      customAvoidingViewProps={{ behavior: 'padding' }}
+      // On Android the avoiding view cannot see a modal's keyboard, so `keyboardHeight` pads it.
+      customAvoidingViewProps={{ behavior: Platform.OS === 'ios' ? 'padding' : undefined }}
       customStyles={{
-        wrapper: [styles.scrim, { paddingTop: insets.top + spacing.sm }],
+        wrapper: [
+          styles.scrim,
+          { paddingTop: insets.top + spacing.sm, paddingBottom: keyboardHeight },
+        ],
         container: [styles.container, isClosing && styles.closing],
         draggableIcon: styles.handle,
       }}

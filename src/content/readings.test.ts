@@ -1,3 +1,4 @@
+import { getReading, listReadings } from './readings';
 import { LANGUAGES } from '../domain/language';
 import {
   CAUTION_TOPICS,
@@ -6,7 +7,6 @@ import {
   type Reading,
   READING_COUNT,
 } from '../domain/readings';
-import { getReading, listReadings } from './readings';
 
 const ALL_IDS = Array.from({ length: READING_COUNT }, (_, index) => index + 1);
 

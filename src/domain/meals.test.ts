@@ -1,5 +1,5 @@
-import { buildMeal } from '../../test/records';
 import { listRecentMeals, suggestMealType } from './meals';
+import { buildMeal } from '../../test/records';
 
 test.each([
   ['03:59', 'snack'],

@@ -1,5 +1,5 @@
-import { getContrast, getLuminance, overlayWhite, parseHexColor } from '../../test/contrast';
 import { backdropColors, colors, monthCellColors } from './index';
+import { getContrast, getLuminance, overlayWhite, parseHexColor } from '../../test/contrast';
 
 const MIN_CONTRAST = 4.5;
 const MAX_BACKDROP_LUMINANCE = 0.035;

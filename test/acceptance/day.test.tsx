@@ -23,7 +23,7 @@ test('check 1: choosing German on a fresh install shows the screens in German', 
   for (const [tab, text] of [
     ['Journal', 'Rückblicke'],
     ['Körper', 'Tag 1'],
-    ['Geist', 'Atmen'],
+    ['Geist', 'Atem'],
     ['Verlauf', 'Woche'],
   ] as const) {
     await pressControl(tab, 'tab');

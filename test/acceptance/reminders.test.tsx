@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { TIMER_NOTIFICATION_ID } from '../../src/services/notifier';
 import { readStoredRecords } from '../launchApp';
+import { buildTimer } from '../practices';
 import { buildReminder } from '../reminders';
 import { pressControl, renderApp, settleUi } from '../renderApp';
 import { createTestServices, type TestServices } from '../services';
@@ -81,6 +82,14 @@ test('pressing a reminder above another tab opens today, although Today showed a
   await pressNotification(services, 'reminder-1');
 
   expectTodayOnTop();
+});
+
+test('a reminder pressed during a practice asks, and Cancel keeps the Timer on top', async () => {
+  const { services } = await renderApp({ records: { timer: [buildTimer()] } });
+  await pressNotification(services, 'reminder-1');
+  await pressControl('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });
 
 test('a reminder that launches the app opens today', async () => {

@@ -35,6 +35,8 @@ test('a saved backup restores after an erase', async ({
   const download = page.waitForEvent('download');
   await pressControl(t('backup.save.confirm'));
   const backupText = await readFile(await (await download).path(), 'utf8');
+  await checkScreen('backup-saved');
+  await pressControl(t('common.close'));
 
   await pressControl(new RegExp(`^${t('backup.erase.title')}`));
   await checkScreen('backup-erase');

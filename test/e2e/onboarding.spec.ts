@@ -17,7 +17,7 @@ test('first launch leads to Today', async ({
   await pressControl(t('onboarding.understand'));
   await checkScreen('onboarding-level');
   await pressControl(new RegExp(t('common.startDate')));
-  await page.getByRole('textbox').last().scrollIntoViewIfNeeded();
+  await expect(page.getByRole('textbox').last()).toBeInViewport();
   await checkScreen('onboarding-start-date');
   await pressControl(t('common.continue'));
   await checkScreen('onboarding-reminders');

@@ -26,6 +26,7 @@ const en = {
   save: {
     title: 'Save a backup',
     contents: 'One file with all your records, reminders and settings.',
+    checkFile: 'The file is ready. Check that it arrived where you sent it.',
     advice:
       'Keep it somewhere other than this phone. It is not encrypted, so anyone who has it can read it.',
     confirm: 'Save backup',
@@ -156,6 +157,7 @@ const de: Translation<typeof en> = {
   save: {
     title: 'Sicherung speichern',
     contents: 'Eine Datei mit all deinen Einträgen, Erinnerungen und Einstellungen.',
+    checkFile: 'Die Datei ist fertig. Prüfe, ob sie an ihrem Ziel angekommen ist.',
     advice:
       'Bewahre sie außerhalb dieses Telefons auf. Sie ist nicht verschlüsselt: Wer sie hat, kann sie lesen.',
     confirm: 'Jetzt sichern',

@@ -27,6 +27,7 @@ test('saving a backup shows its date', async () => {
   await renderSettings();
   await pressControl(/^Save a backup/);
   await pressControl('Save backup');
+  await pressControl('Close');
 
   expect(screen.getByText('Last backup: 11 January 2027')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { InlineError } from '../../components/InlineError';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { StatusText } from '../../components/StatusText';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
 import { useApp } from '../../hooks/useApp';
@@ -44,9 +45,9 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
       )}
       {task.hasFailed && <InlineError message={t('backup.shareFailed')} />}
       {emptyKind && (
-        <Text role="alert" variant="caption" color={colors.textSecondary}>
+        <StatusText variant="caption" color={colors.textSecondary}>
           {t(`backup.export.${emptyKind}.empty`)}
-        </Text>
+        </StatusText>
       )}
     </>
   );

@@ -51,8 +51,8 @@ export function HealthLinkRow({ healthSource }: { healthSource: HealthSource }) 
       />
       {save.hasFailed && <SaveError onRetry={save.retry} />}
       {(status === 'refused' || status === 'failed') && (
-        <View role="alert" style={styles.notice}>
-          <Notice message={t(`devices.health.${status}`)} />
+        <View style={styles.notice}>
+          <Notice isAnnounced message={t(`devices.health.${status}`)} />
         </View>
       )}
     </>

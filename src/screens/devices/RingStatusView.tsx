@@ -11,6 +11,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GlowingRing } from './GlowingRing';
 import { Icon } from '../../components/Icon';
+import { StatusText } from '../../components/StatusText';
 import { Text } from '../../components/Text';
 import { isRingBusy, type RingStatus } from '../../domain/ring';
 import { colors, spacing } from '../../theme';
@@ -65,10 +66,10 @@ export function RingStatusView({ status, bpm }: RingStatusViewProps) {
           </>
         )}
       </GlowingRing>
-      <View aria-live="polite" style={styles.text}>
-        <Text role="heading" variant="heading" isCentered maxFontSizeMultiplier={1.5}>
+      <View style={styles.text}>
+        <StatusText role="heading" variant="heading" isCentered maxFontSizeMultiplier={1.5}>
           {t(`devices.ringStatus.${status}.title`)}
-        </Text>
+        </StatusText>
         <Text color={colors.textSecondary} isCentered>
           {t(`devices.ringStatus.${status}.hint`)}
         </Text>

@@ -10,7 +10,7 @@ import { useJournalSearch } from './useJournalSearch';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { SectionLabel } from '../../components/SectionLabel';
-import { Text } from '../../components/Text';
+import { StatusText } from '../../components/StatusText';
 import { toIsoMonth } from '../../domain/dates';
 import type { DayEntry } from '../../domain/dayEntries';
 import type { MonthEntries } from '../../domain/journal';
@@ -53,14 +53,14 @@ export const JournalList = memo(function JournalList({
   }
 
   const resultCount = (
-    <Text variant="label" color={colors.textSecondary} isCentered aria-live="polite">
+    <StatusText variant="label" color={colors.textSecondary} isCentered>
       {isLoading
         ? t('journal.searching')
         : t('journal.resultCount', {
             count: entries.length,
             formattedCount: formatNumber(entries.length),
           })}
-    </Text>
+    </StatusText>
   );
   const noResults = (
     <EmptyState

@@ -50,7 +50,7 @@ export function BarCanvas({ bars, axisMaximum, selectedIndex, color }: BarCanvas
 
   return (
     <View aria-hidden style={styles.plot}>
-      <Canvas style={styles.canvas}>
+      <Canvas colorSpace="srgb" style={styles.canvas}>
         {TICK_FRACTIONS.map((fraction) => (
           <Rect
             key={fraction}

@@ -87,7 +87,7 @@ export function MonthGrid({ days, selectedDate, onSelect }: DayGridProps) {
       </View>
       <View style={{ width, height }}>
         <View aria-hidden style={styles.drawing}>
-          <Canvas style={styles.canvas}>
+          <Canvas colorSpace="srgb" style={styles.canvas}>
             {cells
               .filter(({ day }) => day.date <= today)
               .map(({ day, frame, cellColors }, index) =>

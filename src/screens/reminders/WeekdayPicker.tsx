@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   circle: {
     width: '90%',
     maxWidth: sizes.touchTarget,
+    maxHeight: sizes.touchTarget,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,11 +2,11 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ToastHost } from './ToastHost';
 import { Backdrop } from '../../components/Backdrop';
 import { ToastSlotContext } from '../../components/Screen';
 import { useHour, useIsForeground } from '../../hooks/useClock';
 import { colors } from '../../theme';
-import { ToastHost } from './ToastHost';
 
 const toastHost = <ToastHost />;
 

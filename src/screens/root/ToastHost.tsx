@@ -2,12 +2,12 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import { StatusText } from '../../components/StatusText';
 import { TextButton } from '../../components/TextButton';
 import { useApp } from '../../hooks/useApp';
 import { dismissToast } from '../../store/toast';
@@ -23,9 +23,7 @@ export function ToastHost() {
   const toast = useStore(app.toast, (state) => (isFocused ? state : null));
 
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.isError) return;
+    if (!toast || toast.isError) return;
     const timeout = setTimeout(() => dismissToast(app), TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [app, toast]);
@@ -41,14 +39,13 @@ export function ToastHost() {
   return (
     <Animated.View entering={FadeInDown.duration(durations.normal)} style={styles.toast}>
       <View style={styles.content}>
-        <Text
-          role="alert"
+        <StatusText
           variant="caption"
           color={isError ? colors.error : colors.textPrimary}
           style={styles.message}
         >
           {message}
-        </Text>
+        </StatusText>
         {action && <TextButton label={action.label} color={colors.primary} onPress={runAction} />}
       </View>
       <IconButton icon={X} label={t('common.dismiss')} onPress={() => dismissToast(app)} />

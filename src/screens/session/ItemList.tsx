@@ -49,6 +49,8 @@ export function ItemList({ date, items, activeItem, onEditSet }: ItemListProps) 
     <KeyboardAwareScrollView
       ref={scrollRef}
       bottomOffset={KEYBOARD_OFFSET}
+      // Scrolling back as the keyboard hides would undo the scroll to the next exercise.
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { MAX_FIGURE_SCALE, SetLabelCells, tableStyles } from './SetTable';
 import { getKeypadProps, useSetForm } from './useSetForm';
@@ -12,6 +12,11 @@ import { Touchable } from '../../components/Touchable';
 import type { SetField, SetFields, SetRow, SetValues } from '../../domain/setInput';
 import { joinLabel } from '../../i18n/formatters';
 import { colors, createGlow, radii, sizes, spacing, typography } from '../../theme';
+
+/** On Android a centred single-line input swallows a drag that should scroll the screen. */
+const SCROLL_THROUGH_PROPS = Platform.select({
+  android: { multiline: true, numberOfLines: 1, submitBehavior: 'blurAndSubmit' } as const,
+});
 
 interface PendingSetRowProps {
   row: SetRow;
@@ -36,6 +41,7 @@ export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingS
           <Input
             key={field}
             {...getKeypadProps(field)}
+            {...SCROLL_THROUGH_PROPS}
             label={joinLabel(t('session.set', { setNo }), t(`session.fields.${field}`))}
             value={input[field]}
             placeholder="—"
@@ -81,6 +87,7 @@ const styles = StyleSheet.create({
     fontFamily: typography.figure.fontFamily,
     fontSize: typography.figure.fontSize,
     textAlign: 'center',
+    textAlignVertical: 'center',
   },
   nextInput: { borderColor: colors.train },
   laterInput: { color: colors.textTertiary },

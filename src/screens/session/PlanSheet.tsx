@@ -9,6 +9,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { SaveError } from '../../components/InlineError';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { StatusText } from '../../components/StatusText';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
 import { getRotation } from '../../content/programme';
@@ -110,11 +111,11 @@ export function PlanSheet({ date, plan, onChosen, onClose }: PlanSheetProps) {
       footer={footer}
     >
       {isConfirming ? (
-        <Text role="alert" color={colors.textSecondary}>
+        <StatusText color={colors.textSecondary}>
           {setCount > 0
             ? t('body.replaceWithSets', { count: setCount })
             : t('body.replaceFinished')}
-        </Text>
+        </StatusText>
       ) : (
         <PlanPreview
           plan={plan}

@@ -12,6 +12,7 @@ const SOURCE_PATHS = [
   'babel.config.js',
   'dev',
   'index.ts',
+  'metro.config.js',
   'package.json',
   'plugins',
   'src',

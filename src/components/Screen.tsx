@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../theme';
 import { AccentContext } from './accent';
 import { ScreenBody } from './ScreenBody';
+import { TapGuard } from './TapGuard';
 
 /** Drawn over the bottom of the content, which keeps it clear of the footer and the tab bar. */
 export const ToastSlotContext = createContext<ReactNode>(null);
@@ -45,7 +46,7 @@ export function Screen({
           {isScrollable ? <ScreenBody>{children}</ScreenBody> : children}
           {toast}
         </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <TapGuard style={styles.footer}>{footer}</TapGuard>}
         {sheet}
       </View>
     </AccentContext>

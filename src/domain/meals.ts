@@ -22,6 +22,14 @@ export interface MealLog {
   dose: string | null;
 }
 
+/** For a meal logged on a later day, when the current time says nothing about it. */
+export const USUAL_MEAL_TIMES: Record<MealType, ClockTime> = {
+  breakfast: '08:00',
+  lunch: '12:30',
+  dinner: '19:00',
+  snack: '16:00',
+};
+
 export function suggestMealType(time: ClockTime): MealType {
   if (time >= '04:00' && time < '11:00') return 'breakfast';
   if (time >= '11:00' && time < '15:00') return 'lunch';

@@ -4,6 +4,7 @@ const en = {
   previousDay: 'Previous day',
   nextDay: 'Next day',
   backToToday: 'Back to today',
+  continueYesterday: 'Continue yesterday’s session',
   reflectOnYesterday: 'Reflect on yesterday',
 } as const;
 
@@ -11,6 +12,7 @@ const de: Translation<typeof en> = {
   previousDay: 'Vorheriger Tag',
   nextDay: 'Nächster Tag',
   backToToday: 'Zurück zu heute',
+  continueYesterday: 'Training von gestern fortsetzen',
   reflectOnYesterday: 'Auf gestern zurückblicken',
 };
 

@@ -1,14 +1,14 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AnniversaryRow } from './AnniversaryRow';
 import { JournalRow } from './JournalRow';
 import { useJournalSearch } from './useJournalSearch';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
+import { SearchResultList } from '../../components/SearchResultList';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StatusText } from '../../components/StatusText';
 import { toIsoMonth } from '../../domain/dates';
@@ -16,7 +16,7 @@ import type { DayEntry } from '../../domain/dayEntries';
 import type { MonthEntries } from '../../domain/journal';
 import { splitSearchTerms } from '../../domain/search';
 import { useFormatter } from '../../i18n/useFormatter';
-import { colors, sizes, spacing } from '../../theme';
+import { colors } from '../../theme';
 
 interface JournalListProps {
   months: readonly MonthEntries[];
@@ -33,14 +33,9 @@ export const JournalList = memo(function JournalList({
 }: JournalListProps) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
-  const listRef = useRef<FlashListRef<DayEntry>>(null);
   const terms = useMemo(() => splitSearchTerms(query), [query]);
   const { entries, isComplete } = useJournalSearch(months, terms);
   const isLoading = !isHistoryLoaded || !isComplete;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [terms]);
 
   function renderEntry({ item, index }: ListRenderItemInfo<DayEntry>) {
     const isFirstOfMonth = !entries[index - 1]?.date.startsWith(toIsoMonth(item.date));
@@ -72,22 +67,14 @@ export const JournalList = memo(function JournalList({
   const searchHeader = entries.length > 0 ? resultCount : null;
 
   return (
-    <FlashList
-      ref={listRef}
+    <SearchResultList
+      searchKey={query}
       data={entries}
       keyExtractor={({ date }) => date}
       renderItem={renderEntry}
       ListHeaderComponent={terms.length > 0 ? searchHeader : <AnniversaryRow months={months} />}
       ListEmptyComponent={isLoading ? null : noResults}
       ListFooterComponent={isLoading ? <LoadingState /> : null}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.list}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
 });

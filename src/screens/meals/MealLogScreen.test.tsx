@@ -26,6 +26,14 @@ test('the meal type follows a changed time', async () => {
   expect(screen.getByRole('radio', { name: 'Dinner' })).toBeChecked();
 });
 
+test('on a past day the time follows the chosen meal type', async () => {
+  await renderApp({ url: '/meals/2027-01-10' });
+  await pressControl('Add meal');
+  await pressControl('Dinner', 'radio');
+
+  expect(screen.getByLabelText('Time, 19:00')).toBeOnTheScreen();
+});
+
 test.each([
   ['a blank', '  ', 'Write what you ate.'],
   ['a 501-character', 'a'.repeat(501), 'This has 501 characters. The limit is 500.'],

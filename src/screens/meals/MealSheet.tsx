@@ -8,6 +8,7 @@ import { FormFooter } from '../../components/FormFooter';
 import { TimeField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { useSheet } from '../../components/useSheet';
+import type { ClockTime } from '../../domain/dates';
 import { hasText } from '../../domain/dayEntries';
 import {
   MAX_DESCRIPTION_LENGTH,
@@ -15,8 +16,10 @@ import {
   MEAL_TYPES,
   type MealLog,
   suggestMealType,
+  USUAL_MEAL_TIMES,
 } from '../../domain/meals';
 import { useApp } from '../../hooks/useApp';
+import { useToday } from '../../hooks/useClock';
 import { useLengthError } from '../../hooks/useLengthError';
 import { useSave } from '../../hooks/useSave';
 import { saveMeal } from '../../store/meals';
@@ -33,9 +36,10 @@ export function MealSheet({ meal, onDelete, onClose }: MealSheetProps) {
   const app = useApp();
   const save = useSave();
   const sheet = useSheet(onClose);
+  const isPastDay = meal.date < useToday();
   const [description, setDescription] = useState(meal.description);
   const [dose, setDose] = useState(meal.dose ?? '');
-  const [time, setTime] = useState(meal.time);
+  const [chosenTime, setChosenTime] = useState<ClockTime | null>(null);
   const [chosenType, setChosenType] = useState(meal.mealType);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const descriptionLengthError = useLengthError(description, MAX_DESCRIPTION_LENGTH);
@@ -43,6 +47,8 @@ export function MealSheet({ meal, onDelete, onClose }: MealSheetProps) {
 
   const { kind } = meal;
   const isNew = meal.description === '';
+  const usualTime = isNew && isPastDay && chosenType ? USUAL_MEAL_TIMES[chosenType] : null;
+  const time = chosenTime ?? usualTime ?? meal.time;
   const mealType = kind === 'meal' ? (chosenType ?? suggestMealType(time)) : null;
   const isDescriptionMissing = !hasText(description);
 
@@ -107,7 +113,7 @@ export function MealSheet({ meal, onDelete, onClose }: MealSheetProps) {
         />
       )}
       {isNew && <RecentMeals kind={kind} onSelect={fillForm} />}
-      <TimeField label={t('common.time')} value={time} onChange={setTime} />
+      <TimeField label={t('common.time')} value={time} onChange={setChosenTime} />
     </Sheet>
   );
 }

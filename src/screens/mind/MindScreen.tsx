@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PracticeCatalog } from './PracticeCatalog';
-import { PracticeLogRow } from './PracticeLogRow';
+import { PracticeLogList } from './PracticeLogList';
 import { StartSheet } from './StartSheet';
 import { SuggestionCard } from './SuggestionCard';
 import { Header } from '../../components/Header';
@@ -45,7 +47,17 @@ export function MindScreen() {
   return (
     <Screen
       accent={colors.sit}
-      header={<Header eyebrow={t('common.tabs.mind')} title={t('practices.title')} />}
+      header={
+        <Header
+          eyebrow={t('common.tabs.mind')}
+          title={t('practices.title')}
+          action={{
+            icon: Plus,
+            label: t('practices.addLog'),
+            onPress: () => router.navigate(`/practices/${today}`),
+          }}
+        />
+      }
       sheet={
         selectedPractice && (
           <StartSheet practice={selectedPractice} onClose={() => setSelectedPractice(null)} />
@@ -55,9 +67,7 @@ export function MindScreen() {
       <View style={styles.today}>
         <SuggestionCard practice={suggestion} />
         {logs.length > 0 && <SectionLabel text={t('practices.loggedToday')} />}
-        {logs.map((log) => (
-          <PracticeLogRow key={log.id} log={log} />
-        ))}
+        <PracticeLogList logs={logs} />
       </View>
       <PracticeCatalog initialType="breath" renderRow={renderRow} />
     </Screen>

@@ -2,7 +2,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PracticeLogRow } from './PracticeLogRow';
+import { PracticeLogList } from './PracticeLogList';
 import { PracticeLogSheet } from './PracticeLogSheet';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -34,9 +34,7 @@ function PracticeLogView({ date }: { date: IsoDate }) {
       {isLoaded && logs.length === 0 && (
         <EmptyState icon={CircleDot} message={t('practices.empty')} />
       )}
-      {logs.map((log) => (
-        <PracticeLogRow key={log.id} log={log} />
-      ))}
+      <PracticeLogList logs={logs} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -13,6 +12,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { SearchResultList } from '../../components/SearchResultList';
 import { type Author, AUTHORS, getAuthor } from '../../domain/readings';
 import { useRecords } from '../../hooks/useRecords';
 import { sizes, spacing } from '../../theme';
@@ -76,9 +76,8 @@ export function AllReadingsScreen() {
           ))}
         </ChipScroller>
       </View>
-      <FlashList
-        // A new result starts at the top, and FlashList throws if it measures a row that has left.
-        key={readings.length}
+      <SearchResultList
+        searchKey={JSON.stringify(filter)}
         data={readings}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (
@@ -91,10 +90,6 @@ export function AllReadingsScreen() {
             action={{ label: t('readings.showAll'), onPress: () => setFilter(NO_FILTER) }}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
       />
     </Screen>
   );
@@ -106,5 +101,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.sm,
   },
-  list: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
 });

@@ -1,6 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { useRingSize } from './dimensions';
 import { IdleRing } from './IdleRing';
@@ -10,6 +9,7 @@ import { TimerLayout } from './TimerLayout';
 import { Button } from '../../components/Button';
 import { goBack } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/StatusText';
 import { Text } from '../../components/Text';
 import type { Practice } from '../../domain/practices';
 import { joinLabel } from '../../i18n/formatters';
@@ -35,10 +35,7 @@ export function ResultView({
   const { t } = useTranslation();
   const ringSize = useRingSize();
   const heading = t(minutesDone < minutesPlanned ? 'timer.stopped' : 'timer.complete');
-
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(joinLabel(heading, message));
-  }, [heading, message]);
+  useAnnouncement(message ? joinLabel(heading, message) : null);
 
   return (
     <Screen

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DayTasks } from './DayTasks';
-import { LateReflectionRow } from './LateReflectionRow';
+import { LateNightRows } from './LateNightRows';
 import { ReadingCard } from './ReadingCard';
 import { Header } from '../../components/Header';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
-import { type IsoDate, isSameYear, shiftDate } from '../../domain/dates';
+import { type IsoDate, isSameYear, LATE_NIGHT_END_HOUR, shiftDate } from '../../domain/dates';
 import type { Workout } from '../../domain/health';
-import { useToday } from '../../hooks/useClock';
+import { useHour, useToday } from '../../hooks/useClock';
 import { useLoadedDay } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/formatters';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -32,6 +32,7 @@ export function DayScreen({ date, hasBackButton, notice, onDateChange }: DayScre
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
+  const isLateNight = useHour() < LATE_NIGHT_END_HOUR;
   const isLoaded = useLoadedDay(date);
   const [shownWorkouts, setShownWorkouts] = useState<readonly Workout[] | null>(null);
   const isToday = date === today;
@@ -79,7 +80,7 @@ export function DayScreen({ date, hasBackButton, notice, onDateChange }: DayScre
           <ReadingCard date={date} />
           <View>
             <DayTasks date={date} />
-            {isToday && <LateReflectionRow yesterday={shiftDate(today, -1)} />}
+            {isToday && isLateNight && <LateNightRows yesterday={shiftDate(today, -1)} />}
           </View>
           <HealthStrip date={date} onShowWorkouts={setShownWorkouts} />
         </View>

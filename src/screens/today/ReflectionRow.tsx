@@ -16,7 +16,11 @@ export function ReflectionRow({ date }: { date: IsoDate }) {
     <TaskRow
       task="reflect"
       title={t('reflection.eveningReflection')}
-      subtitle={getFirstLine(entry?.reflection ?? '') || reading.reflectionPrompt}
+      subtitle={
+        getFirstLine(entry?.reflection ?? '') ||
+        getFirstLine(entry?.dayNote ?? '') ||
+        reading.reflectionPrompt
+      }
       isDone={isDone}
       onPress={() => router.navigate(`/reflection/${date}`)}
     />

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { readStoredRecords } from '../../../test/launchApp';
+import { buildSessionOn, buildSetOn } from '../../../test/progressRecords';
 import { buildDayEntry, buildMeal, TODAY } from '../../../test/records';
 import {
   advanceTime,
@@ -25,6 +26,31 @@ test('Today follows a return to the foreground on a later day', async () => {
   await setForeground(services, true);
 
   expect(screen.getByRole('heading', { name: '2 February' })).toBeOnTheScreen();
+});
+
+test('a past day left open overnight gives way to the new day', async () => {
+  await renderApp({ now: `${TODAY}T23:59:30` });
+  await pressControl('Previous day');
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByRole('heading', { name: '12 January' })).toBeOnTheScreen();
+});
+
+test('a day with only a note shows its first line without a tick', async () => {
+  await renderApp({ records: { dayEntry: [buildDayEntry(TODAY, { dayNote: 'Rain.\nWind.' })] } });
+
+  expect(screen.getByLabelText('Reflect, Evening reflection, Rain., Not done')).toBeOnTheScreen();
+});
+
+test('a session left in progress at midnight is offered again', async () => {
+  const date = '2027-01-10';
+  const records = {
+    session: [buildSessionOn(date, 'in_progress')],
+    setLog: [buildSetOn(date, 8, 20)],
+  };
+  await renderApp({ now: `${TODAY}T00:02:00`, records });
+
+  expect(screen.getByText('Continue yesterday’s session')).toBeOnTheScreen();
 });
 
 test('there is no step into the future', async () => {

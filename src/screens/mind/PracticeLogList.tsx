@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
+import { TapGuard } from '../../components/TapGuard';
 import type { PracticeLog } from '../../domain/practices';
 import { useApp } from '../../hooks/useApp';
 import { usePracticeName } from '../../hooks/usePractices';
@@ -10,7 +11,7 @@ import { deletePracticeLog, savePracticeLog } from '../../store/practices';
 import { offerUndo, saveOrOfferRetry } from '../../store/toast';
 import { colors } from '../../theme';
 
-export function PracticeLogRow({ log }: { log: PracticeLog }) {
+function PracticeLogRow({ log }: { log: PracticeLog }) {
   const { t } = useTranslation();
   const app = useApp();
   const name = usePracticeName(log.practiceId);
@@ -38,5 +39,15 @@ export function PracticeLogRow({ log }: { log: PracticeLog }) {
         />
       }
     />
+  );
+}
+
+export function PracticeLogList({ logs }: { logs: readonly PracticeLog[] }) {
+  return (
+    <TapGuard layoutKey={logs.length}>
+      {logs.map((log) => (
+        <PracticeLogRow key={log.id} log={log} />
+      ))}
+    </TapGuard>
   );
 }

@@ -1,4 +1,8 @@
+import fc from 'fast-check';
+
+import { shiftDate } from './dates';
 import { findAnniversaryEntry, listJournalEntries, searchJournal } from './journal';
+import { includesAllTerms, normalizeForSearch, splitSearchTerms } from './search';
 import { buildDayEntry } from '../../test/records';
 
 function buildMonth(...dates: string[]) {
@@ -26,6 +30,24 @@ test('the terms of a search may be spread over both fields', () => {
   const entry = buildDayEntry('2027-01-02', { reflection: 'A slow walk', dayNote: 'Rain' });
 
   expect(searchJournal([[entry], buildMonth('2026-12-31')], ['walk', 'rain'])).toEqual([entry]);
+});
+
+test('the index finds the same entries as a scan of their text', () => {
+  const unit = fc.constantFrom('a', 'e', 'u', 'ü', 's', 'ß', '😀', ' ', '\n', '\t');
+  const monthTexts = fc.array(fc.string({ unit }), { minLength: 31, maxLength: 31 });
+  const property = fc.property(monthTexts, fc.string({ unit, maxLength: 4 }), (texts, query) => {
+    const month = texts.map((reflection, index) =>
+      buildDayEntry(shiftDate('2027-01-01', index), { reflection }),
+    );
+    const terms = splitSearchTerms(query);
+    const expectedEntries = listJournalEntries([month]).filter(({ reflection }) =>
+      includesAllTerms(normalizeForSearch(reflection), terms),
+    );
+
+    expect(searchJournal([month], terms)).toEqual(expectedEntries);
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 200 });
 });
 
 test('a search after a save does not read the text of other months', () => {

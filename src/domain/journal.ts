@@ -1,8 +1,9 @@
 import { compareText } from './collections';
 import type { IsoDate } from './dates';
 import { type DayEntry, hasDayText } from './dayEntries';
+import { buildJournalIndex, findEntries } from './journalIndex';
 import { memoizeByIdentity } from './memoize';
-import { createTermMatcher, normalizeForSearch } from './search';
+import { listSpellings } from './search';
 
 /** The stored entries of one month. Derived values are cached by the identity of this array. */
 export type MonthEntries = readonly DayEntry[];
@@ -11,20 +12,9 @@ const listWrittenEntries = memoizeByIdentity((month: MonthEntries) =>
   month.filter(hasDayText).sort((first, second) => compareText(second.date, first.date)),
 );
 
-/** A term never spans whitespace, so dropping repeated words loses no match. */
-function removeRepeatedWords(text: string): string {
-  return [...new Set(text.split(/[ \n]/))].join(' ');
-}
-
-/** `vocabulary` holds every word of the month, so that a month without a term costs one test. */
-const getSearchIndex = memoizeByIdentity((month: MonthEntries) => {
-  const documents = listWrittenEntries(month).map((entry) => ({
-    entry,
-    words: removeRepeatedWords(normalizeForSearch(`${entry.reflection} ${entry.dayNote}`)),
-  }));
-  const vocabulary = removeRepeatedWords(documents.map(({ words }) => words).join(' '));
-  return { documents, vocabulary };
-});
+const getSearchIndex = memoizeByIdentity((month: MonthEntries) =>
+  buildJournalIndex(listWrittenEntries(month)),
+);
 
 /** The entries with text in either field, newest first. `months` must be newest first. */
 export function listJournalEntries(months: readonly MonthEntries[]): DayEntry[] {
@@ -36,16 +26,9 @@ export function searchJournal(
   months: readonly MonthEntries[],
   terms: readonly string[],
 ): DayEntry[] {
-  const matchers = terms.map(createTermMatcher);
+  const termSpellings = terms.map(listSpellings);
   const matches: DayEntry[] = [];
-  for (const month of months) {
-    const { documents, vocabulary } = getSearchIndex(month);
-    let candidates = documents;
-    for (const hasTerm of matchers) {
-      candidates = hasTerm(vocabulary) ? candidates.filter(({ words }) => hasTerm(words)) : [];
-    }
-    for (const { entry } of candidates) matches.push(entry);
-  }
+  for (const month of months) matches.push(...findEntries(getSearchIndex(month), termSpellings));
   return matches;
 }
 

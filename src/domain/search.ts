@@ -23,7 +23,7 @@ function foldText(text: string): string {
 const UMLAUT_SUFFIXES = ['e', ''];
 
 /** Both spellings are kept, because reducing "ue" to "u" would hide "ell" in "aktuell". */
-function listSpellings(foldedText: string): string[] {
+export function listSpellings(foldedText: string): string[] {
   if (!foldedText.includes(DIAERESIS)) return [foldedText];
   return UMLAUT_SUFFIXES.map((suffix) => foldedText.replaceAll(DIAERESIS, suffix));
 }

@@ -1,5 +1,6 @@
 import { compareText, groupBy } from './collections';
 import type { IsoDate } from './dates';
+import { memoizeByIdentity } from './memoize';
 import type { SetLog } from './sessions';
 
 /** The sets of one exercise on one date, ordered by `setNo`. */
@@ -11,9 +12,12 @@ export interface ExerciseDay {
 /** One list per month, newest month first. */
 type MonthlySetLogs = readonly (readonly SetLog[])[];
 
-const monthIndexes = new WeakMap<readonly SetLog[], Map<string, ExerciseDay[]>>();
+/** Far cheaper than `getMonthIndex`, which a month without the exercise therefore never needs. */
+const getExerciseIds = memoizeByIdentity(
+  (setLogs: readonly SetLog[]) => new Set(setLogs.map(({ exerciseId }) => exerciseId)),
+);
 
-function indexMonth(setLogs: readonly SetLog[]): Map<string, ExerciseDay[]> {
+const getMonthIndex = memoizeByIdentity((setLogs: readonly SetLog[]) => {
   const orderedSets = [...setLogs].sort(
     (first, second) => compareText(second.date, first.date) || first.setNo - second.setNo,
   );
@@ -26,12 +30,11 @@ function indexMonth(setLogs: readonly SetLog[]): Map<string, ExerciseDay[]> {
     );
   }
   return index;
-}
+});
 
 function listMonthDays(setLogs: readonly SetLog[], exerciseId: string): ExerciseDay[] {
-  const index = monthIndexes.get(setLogs) ?? indexMonth(setLogs);
-  monthIndexes.set(setLogs, index);
-  return index.get(exerciseId) ?? [];
+  if (!getExerciseIds(setLogs).has(exerciseId)) return [];
+  return getMonthIndex(setLogs).get(exerciseId) ?? [];
 }
 
 /** Newest first. A day keeps its identity until its month changes. */

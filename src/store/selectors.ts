@@ -1,5 +1,6 @@
 import type { RecordState } from './recordStore';
 import { type IsoDate, type IsoMonth, toIsoMonth } from '../domain/dates';
+import { memoizeByIdentity } from '../domain/memoize';
 import {
   type DatedRecords,
   type DatedType,
@@ -27,15 +28,20 @@ export function selectDayRecords<Type extends DatedType>(
   return filterByDate(selectMonth(state, toIsoMonth(date))[type], date);
 }
 
+/** Sorts once per change, however many selectors run. */
+const listNewestFirst = memoizeByIdentity((months: RecordState['months']) =>
+  Object.keys(months)
+    .sort()
+    .reverse()
+    .map((month) => months[month] ?? EMPTY_DATED_RECORDS),
+);
+
 /** One list per loaded month, newest month first. A list keeps its identity until it changes. */
 export function selectMonthlyLists<Type extends DatedType>(
   state: RecordState,
   type: Type,
 ): RecordList<Type>[] {
-  return Object.keys(state.months)
-    .sort()
-    .reverse()
-    .map((month) => selectMonth(state, month)[type]);
+  return listNewestFirst(state.months).map((records) => records[type]);
 }
 
 export function selectIsHistoryLoaded(state: RecordState): boolean {

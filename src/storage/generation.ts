@@ -69,7 +69,7 @@ export class Generation {
     }
     const revision = (this.revisions.get(name) ?? 0) + (state?.status === 'corrupt' ? 1 : 0);
     const invalidItems = state?.invalidItems ?? [];
-    const text = encodePartition([...invalidItems, ...records]);
+    const text = encodePartition(partition.type, records, invalidItems);
     await this.storage.setItem(formatKey(this.number, partition, revision), text);
     this.revisions.set(name, revision);
     this.setState(partition, { status: 'readable', invalidItems });

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import { parseJson } from './json';
 import { RECORD_SCHEMAS } from './recordSchemas';
-import type { RecordMap, RecordType } from '../domain/records';
+import { memoizeByIdentity } from '../domain/memoize';
+import type { RecordList, RecordMap, RecordType } from '../domain/records';
 
 /** Android accepts a larger value and then cannot read it. */
 const MAX_VALUE_BYTES = 2_000_000;
@@ -41,8 +42,23 @@ export function assertValidRecord<Type extends RecordType>(
   if (issue) throw new Error(`Invalid ${type}.${v.getDotPath(issue) ?? ''}: ${issue.message}`);
 }
 
-export function encodePartition(items: readonly unknown[]): string {
-  const text = JSON.stringify(items);
+const encodeDayEntry = memoizeByIdentity((entry: object) => JSON.stringify(entry));
+
+/** Each autosave rewrites a month of long texts of which one changed, so the others are cached. */
+function encodeDayEntries(invalidItems: readonly unknown[], entries: readonly object[]): string {
+  const invalidTexts = invalidItems.map((item) => JSON.stringify(item));
+  return `[${[...invalidTexts, ...entries.map(encodeDayEntry)].join(',')}]`;
+}
+
+export function encodePartition<Type extends RecordType>(
+  type: Type,
+  records: RecordList<Type>,
+  invalidItems: readonly unknown[],
+): string {
+  const text =
+    type === 'dayEntry'
+      ? encodeDayEntries(invalidItems, records)
+      : JSON.stringify([...invalidItems, ...records]);
   const mayExceedLimit = text.length * MAX_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTES;
   if (mayExceedLimit && new TextEncoder().encode(text).length > MAX_VALUE_BYTES) {
     throw new Error(`Encoded partition exceeds MAX_VALUE_BYTES (${MAX_VALUE_BYTES})`);

@@ -5,8 +5,12 @@ import { isIsoDate } from '../../domain/dates';
 /** The largest time value that a `Date` can hold. */
 const MAX_TIMESTAMP = 8.64e15;
 
+/** One check instead of a pipe of four, because loading a month runs it thousands of times. */
 export function createIntegerSchema(min: number, max = Number.MAX_SAFE_INTEGER) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+  return v.custom<number>(
+    (value) => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max,
+    `Expected an integer from ${min} to ${max}`,
+  );
 }
 
 export function createTextSchema(maxLength: number) {

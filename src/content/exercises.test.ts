@@ -27,6 +27,7 @@ const exerciseSchema: v.GenericSchema<Exercise> = v.strictObject({
   equipment: v.picklist(EQUIPMENT_TYPES),
   measurementType: v.picklist(MEASUREMENT_TYPES),
   movementPattern: v.picklist(MOVEMENT_PATTERNS),
+  isSteadyCardio: v.optional(v.literal(true)),
   isPerSide: v.boolean(),
 });
 

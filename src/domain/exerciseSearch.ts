@@ -20,25 +20,38 @@ export interface ExerciseIndexEntry {
   searchText: string;
 }
 
-/** Sorted by the name in `language`, which leads `searchText`. */
+const SEPARATOR_PATTERN = /[ -]/g;
+/** Short words keep their ending, because "ab" for "abs" would match "cable". */
+const PLURAL_PATTERN = /(.{3}|up)e?s$/;
+
+/** Sorted by the name in `language`, word by word, so separators are removed after sorting. */
 export function indexExercises(
   exercises: readonly Exercise[],
   language: Language,
+  listKeywords: (exercise: Exercise) => string[],
 ): ExerciseIndexEntry[] {
   const otherLanguage = language === 'en' ? 'de' : 'en';
   return exercises
-    .map((exercise) => ({
-      exercise,
-      searchText: normalizeForSearch(`${exercise.name[language]}\n${exercise.name[otherLanguage]}`),
-    }))
-    .sort((first, second) => compareText(first.searchText, second.searchText));
+    .map((exercise) => {
+      const texts = [
+        exercise.name[language],
+        exercise.name[otherLanguage],
+        ...listKeywords(exercise),
+      ];
+      return { exercise, searchText: normalizeForSearch(texts.join('\n')) };
+    })
+    .sort((first, second) => compareText(first.searchText, second.searchText))
+    .map((entry) => ({ ...entry, searchText: entry.searchText.replace(SEPARATOR_PATTERN, '') }));
 }
 
+/** Ignores hyphens, spaces and a plural ending. */
 export function searchExercises(
   index: readonly ExerciseIndexEntry[],
   { query, muscleGroup, equipment }: ExerciseFilter,
 ): Exercise[] {
-  const terms = splitSearchTerms(query);
+  const terms = splitSearchTerms(query).map((term) =>
+    term.replace(SEPARATOR_PATTERN, '').replace(PLURAL_PATTERN, '$1'),
+  );
   return index
     .filter(
       ({ exercise, searchText }) =>

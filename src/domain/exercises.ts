@@ -71,6 +71,8 @@ export interface Exercise {
   equipment: Equipment;
   measurementType: MeasurementType;
   movementPattern: MovementPattern;
+  /** Set on conditioning that is kept up for many minutes, such as a walk. */
+  isSteadyCardio?: boolean;
   isPerSide: boolean;
 }
 

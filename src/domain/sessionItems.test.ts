@@ -4,6 +4,7 @@ import {
   findIncompleteIndex,
   listSessionItems,
   resizeTarget,
+  restoreTarget,
   swapTarget,
 } from './sessionItems';
 import {
@@ -25,11 +26,13 @@ test('a set whose exercise has no target is still listed', () => {
 });
 
 test('a swap hands the target to the replacement', () => {
-  expect(swapTarget(untouchedItems, squat, lunge)).toEqual([buildTarget({ exerciseId: 'lunge' })]);
+  expect(swapTarget(untouchedItems, squat, lunge, [])).toEqual([
+    buildTarget({ exerciseId: 'lunge' }),
+  ]);
 });
 
 test('a swap leaves logged sets with the original exercise', () => {
-  expect(swapTarget(startedItems, squat, lunge)).toMatchObject([
+  expect(swapTarget(startedItems, squat, lunge, [])).toMatchObject([
     { exerciseId: SQUAT_ID, sets: 1 },
     { exerciseId: 'lunge', sets: 2 },
   ]);
@@ -37,7 +40,31 @@ test('a swap leaves logged sets with the original exercise', () => {
 
 test('a swap to a timed exercise does not read reps as seconds', () => {
   const wallSit = { ...lunge, measurementType: 'duration' } as const;
-  expect(swapTarget(untouchedItems, squat, wallSit)).toMatchObject([{ reps: '30' }]);
+  expect(swapTarget(untouchedItems, squat, wallSit, [])).toMatchObject([{ reps: '30' }]);
+});
+
+test('swapping back returns the remaining sets to the original', () => {
+  const swappedItems = listSessionItems(swapTarget(startedItems, squat, lunge, []), [
+    buildLoggedSet(),
+  ]);
+  expect(swapTarget(swappedItems, lunge, squat, [])).toEqual([buildTarget()]);
+});
+
+test('an exercise with sets left takes over no others', () => {
+  const targets = [buildTarget(), buildTarget({ exerciseId: 'lunge' })];
+  expect(swapTarget(listSessionItems(targets, []), squat, lunge, [])).toEqual(targets);
+});
+
+test('restoring a target keeps later edits of the others', () => {
+  const editedTarget = buildTarget({ exerciseId: 'lunge', sets: 5 });
+  expect(restoreTarget(listSessionItems([editedTarget], []), buildTarget(), 0)).toEqual([
+    buildTarget(),
+    editedTarget,
+  ]);
+});
+
+test('a target that was added again is not restored twice', () => {
+  expect(restoreTarget(untouchedItems, buildTarget(), 0)).toHaveLength(1);
 });
 
 test('an exercise is never added twice', () => {

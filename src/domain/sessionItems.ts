@@ -13,8 +13,10 @@ export interface SessionItem {
 
 const DEFAULT_TARGET = { sets: 3, reps: '8-12', loadHint: null, restSeconds: 90 };
 const DEFAULT_TIMED_REPS = '30';
+const STEADY_CARDIO_TARGET = { sets: 1, reps: '1200', loadHint: null, restSeconds: 0 };
 
-export function createTarget({ id, measurementType }: Exercise): ExerciseTarget {
+export function createTarget({ id, measurementType, isSteadyCardio }: Exercise): ExerciseTarget {
+  if (isSteadyCardio) return { ...STEADY_CARDIO_TARGET, exerciseId: id };
   const reps = measurementType === 'duration' ? DEFAULT_TIMED_REPS : DEFAULT_TARGET.reps;
   return { ...DEFAULT_TARGET, exerciseId: id, reps };
 }
@@ -67,7 +69,7 @@ export function replaceTargets(
   return [...keptTargets, ...newTargets];
 }
 
-function hasExercise(items: readonly SessionItem[], exerciseId: string): boolean {
+export function hasExercise(items: readonly SessionItem[], exerciseId: string): boolean {
   return items.some(({ target }) => target.exerciseId === exerciseId);
 }
 
@@ -76,23 +78,62 @@ export function appendTarget(items: readonly SessionItem[], exercise: Exercise):
   return hasExercise(items, exercise.id) ? targets : [...targets, createTarget(exercise)];
 }
 
-/** `replacement` takes over the remaining sets. Logged sets stay with `original`. */
+/** Puts a removed `target` back at `index` and leaves the other targets as they are. */
+export function restoreTarget(
+  items: readonly SessionItem[],
+  target: ExerciseTarget,
+  index: number,
+): ExerciseTarget[] {
+  const targets = items.map((item) => item.target);
+  if (!hasExercise(items, target.exerciseId)) targets.splice(index, 0, target);
+  return targets;
+}
+
+/** An exercise of the session can take over another's sets once it has none left of its own. */
+export function canSwapTo(items: readonly SessionItem[], exerciseId: string): boolean {
+  return items.every((item) => item.target.exerciseId !== exerciseId || isItemComplete(item));
+}
+
+function createSwapTarget(
+  { target, setLogs }: SessionItem,
+  original: Exercise,
+  replacement: Exercise,
+  plannedTargets: readonly ExerciseTarget[],
+): ExerciseTarget {
+  const plannedTarget = plannedTargets.find(({ exerciseId }) => exerciseId === replacement.id);
+  const defaultTarget = createTarget(replacement);
+  // Neither sets nor durations carry over between steady cardio and short efforts.
+  if (original.isSteadyCardio !== replacement.isSteadyCardio) return plannedTarget ?? defaultTarget;
+
+  const { reps, loadHint } =
+    original.measurementType === replacement.measurementType ? target : defaultTarget;
+  return {
+    ...(plannedTarget ?? { ...target, exerciseId: replacement.id, reps, loadHint }),
+    sets: Math.max(1, target.sets - setLogs.length),
+  };
+}
+
+/**
+ * `replacement` takes over the remaining sets, with its entry in `plannedTargets` if it has one.
+ * Logged sets stay with `original`.
+ */
 export function swapTarget(
   items: readonly SessionItem[],
   original: Exercise,
   replacement: Exercise,
+  plannedTargets: readonly ExerciseTarget[],
 ): ExerciseTarget[] {
+  const originalItem = items.find(({ target }) => target.exerciseId === original.id);
+  if (!originalItem || !canSwapTo(items, replacement.id)) return items.map(({ target }) => target);
+
+  const newTarget = createSwapTarget(originalItem, original, replacement, plannedTargets);
+  const addedTargets = hasExercise(items, replacement.id) ? [] : [newTarget];
   return items.flatMap((item) => {
-    const { target, setLogs } = item;
-    if (target.exerciseId !== original.id || hasExercise(items, replacement.id)) return target;
-    const hasSameUnit = original.measurementType === replacement.measurementType;
-    const newTarget = {
-      ...(hasSameUnit ? target : createTarget(replacement)),
-      exerciseId: replacement.id,
-      sets: Math.max(1, target.sets - setLogs.length),
-      restSeconds: target.restSeconds,
-    };
-    return [...trimToLoggedSets(item), newTarget];
+    const { target } = item;
+    if (item === originalItem) return [...trimToLoggedSets(item), ...addedTargets];
+    return target.exerciseId === replacement.id
+      ? { ...target, sets: target.sets + newTarget.sets }
+      : target;
   });
 }
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { convertCustomExercise, type MovementPattern } from './exercises';
 import { LANGUAGES } from './language';
 import type { SetLog } from './sessions';
 import {
@@ -9,7 +10,7 @@ import {
   type SetDrafts,
   type SetInput,
 } from './setInput';
-import { buildLoggedSet, buildTarget } from '../../test/trainingRecords';
+import { buildCustomExercise, buildLoggedSet, buildTarget } from '../../test/trainingRecords';
 
 const REP_FIELDS = ['load', 'reps'] as const;
 const TIMED_FIELDS = ['minutes', 'seconds'] as const;
@@ -83,7 +84,7 @@ describe('listSetRows', () => {
       item: { target: buildTarget(), setLogs },
       lastTimeSets: [],
       drafts: {},
-      fields: REP_FIELDS,
+      exercise: convertCustomExercise(buildCustomExercise()),
       language: 'en',
       ...overrides,
     }).map(({ input }) => `${input.load}x${input.reps}`);
@@ -96,6 +97,27 @@ describe('listSetRows', () => {
   test('prefers last time to the target', () => {
     expect(listInputs({ lastTimeSets })).toEqual(['60x7', '60x7', '60x7']);
   });
+
+  test.each<[MovementPattern, number, string]>([
+    ['conditioning', 20, '30'],
+    ['conditioning', 35, '35'],
+    ['mobility', 50, '40'],
+    ['core_stability', 50, '50'],
+  ])(
+    'with a target of 30-40 s, %s after %i s prefills %s s',
+    (movementPattern, durationSeconds, expectedSeconds) => {
+      const [row] = listSetRows({
+        item: { target: buildTarget({ reps: '30-40' }), setLogs: [] },
+        lastTimeSets: [buildLoggedSet({ durationSeconds })],
+        drafts: {},
+        exercise: convertCustomExercise(
+          buildCustomExercise({ movementPattern, measurementType: 'duration' }),
+        ),
+        language: 'en',
+      });
+      expect(row?.input.seconds).toBe(expectedSeconds);
+    },
+  );
 
   test('prefers the previous set to last time', () => {
     const setLogs = [buildLoggedSet({ loadKg: 62.5 })];

@@ -1,6 +1,6 @@
 import type { Exercise } from './exercises';
 import type { Language } from './language';
-import { type ExerciseTarget, parseRepRange } from './programme';
+import { parseRepRange } from './programme';
 import type { SessionItem } from './sessionItems';
 import { MAX_LOAD_KG, MAX_REPS, type SetLog } from './sessions';
 
@@ -63,13 +63,6 @@ export function formatSetInput(values: SetValues, fields: SetFields, language: L
   };
 }
 
-function getTargetValues(target: ExerciseTarget, fields: SetFields): SetValues {
-  const { min } = parseRepRange(target.reps);
-  return fields.includes('reps')
-    ? { reps: min, loadKg: null, durationSeconds: null }
-    : { reps: 0, loadKg: null, durationSeconds: min };
-}
-
 /** The text that the user has typed, by `setNo`. */
 export type SetDrafts = Readonly<Record<number, Partial<SetInput>>>;
 
@@ -85,15 +78,29 @@ interface SetRowSources {
   item: SessionItem;
   lastTimeSets: readonly SetLog[];
   drafts: SetDrafts;
-  fields: SetFields;
+  exercise: Exercise;
   language: Language;
+}
+
+/** The duration of conditioning and mobility work is prescribed, so it stays within the target. */
+function getFirstPrefill({ item, lastTimeSets, exercise }: SetRowSources): SetValues {
+  const { min, max } = parseRepRange(item.target.reps);
+  const [lastTimeSet] = lastTimeSets;
+  if (exercise.measurementType === 'reps') {
+    return lastTimeSet ?? { reps: min, loadKg: null, durationSeconds: null };
+  }
+  const isPrescribed = ['conditioning', 'mobility'].includes(exercise.movementPattern);
+  const seconds = lastTimeSet?.durationSeconds ?? min;
+  const durationSeconds = isPrescribed ? Math.min(Math.max(seconds, min), max) : seconds;
+  return { reps: 0, loadKg: lastTimeSet?.loadKg ?? null, durationSeconds };
 }
 
 /** Prefills each untouched field from the previous set, else last time, else the target. */
 export function listSetRows(sources: SetRowSources): SetRow[] {
-  const { item, lastTimeSets, drafts, fields, language } = sources;
+  const { item, lastTimeSets, drafts, exercise, language } = sources;
+  const fields = getSetFields(exercise);
   const rows: SetRow[] = [];
-  let prefill: SetValues = lastTimeSets[0] ?? getTargetValues(item.target, fields);
+  let prefill = getFirstPrefill(sources);
 
   for (let setNo = 1; setNo <= item.target.sets; setNo++) {
     const setLog = item.setLogs.find((candidate) => candidate.setNo === setNo);

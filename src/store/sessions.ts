@@ -2,10 +2,18 @@ import type { AppContext } from './appContext';
 import { updateDayEntry } from './dayEntries';
 import { dismissRest } from './restCountdown';
 import { findScheduledPlan, getDayRecords, writeSession } from './sessionWrites';
+import { updateSettings } from './settings';
+import { getProgrammeDay, getRotation } from '../content/programme';
 import { type IsoDate, toIsoMonth } from '../domain/dates';
-import type { ExerciseTarget } from '../domain/programme';
-import { listSessionItems, replaceTargets, type SessionItem } from '../domain/sessionItems';
-import { isSamePlan, type SessionPlan } from '../domain/sessions';
+import type { Exercise } from '../domain/exercises';
+import type { ExerciseTarget, Level } from '../domain/programme';
+import {
+  listSessionItems,
+  replaceTargets,
+  type SessionItem,
+  swapTarget,
+} from '../domain/sessionItems';
+import { createProgrammePlan, isClosed, isSamePlan, type SessionPlan } from '../domain/sessions';
 
 export function closeSession(
   app: AppContext,
@@ -25,12 +33,29 @@ export async function reopenSession(app: AppContext, date: IsoDate): Promise<voi
 export async function updateTargets(
   app: AppContext,
   date: IsoDate,
-  getTargets: (items: SessionItem[]) => ExerciseTarget[],
+  getTargets: (items: SessionItem[], plan: SessionPlan) => ExerciseTarget[],
 ): Promise<void> {
   await app.runExclusive(() =>
     writeSession(app, date, (session, setLogs) => ({
-      items: getTargets(listSessionItems(session.items, setLogs)),
+      items: getTargets(listSessionItems(session.items, setLogs), session),
     })),
+  );
+}
+
+/** The targets of the programme day or rotation, without the user's edits. */
+function listPlannedTargets({ level, dayIndex, rotationId }: SessionPlan): ExerciseTarget[] {
+  if (rotationId !== null) return getRotation(rotationId)?.items ?? [];
+  return dayIndex === null ? [] : getProgrammeDay(level, dayIndex).items;
+}
+
+export function swapExercise(
+  app: AppContext,
+  date: IsoDate,
+  original: Exercise,
+  replacement: Exercise,
+): Promise<void> {
+  return updateTargets(app, date, (items, plan) =>
+    swapTarget(items, original, replacement, listPlannedTargets(plan)),
   );
 }
 
@@ -66,4 +91,14 @@ export function choosePlan(app: AppContext, date: IsoDate, plan: SessionPlan): P
       plan,
     );
   });
+}
+
+/** Today's programme session follows `level` while it is open and has no sets. */
+export async function changeLevel(app: AppContext, level: Level): Promise<void> {
+  await updateSettings(app, { level });
+  const { today } = app.clock.getState();
+  const [session] = getDayRecords(app, 'session', today);
+  if (!session?.dayIndex || session.level === level) return;
+  if (isClosed(session.status) || getDayRecords(app, 'setLog', today).length > 0) return;
+  await choosePlan(app, today, createProgrammePlan(getProgrammeDay(level, session.dayIndex)));
 }

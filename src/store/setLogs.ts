@@ -1,6 +1,6 @@
 import type { AppContext } from './appContext';
-import { startRest } from './restCountdown';
-import { writeSession } from './sessionWrites';
+import { dismissRest, startRest } from './restCountdown';
+import { getDayRecords, writeSession } from './sessionWrites';
 import { removeById, upsertById } from '../domain/collections';
 import { type IsoDate, toIsoMonth } from '../domain/dates';
 import type { ExerciseTarget } from '../domain/programme';
@@ -52,9 +52,14 @@ export function updateSet(app: AppContext, setLog: SetLog, values: SetValues): P
   );
 }
 
-export function deleteSet(app: AppContext, { id, date }: SetLog): Promise<void> {
+/** Deleting the latest set of a session ends the rest countdown, which that set started. */
+export function deleteSet(app: AppContext, { id, date, loggedAt }: SetLog): Promise<void> {
   return app.runExclusive(async () => {
     await app.records.updateMonth('setLog', toIsoMonth(date), (setLogs) => removeById(setLogs, id));
+    const hasLaterSet = getDayRecords(app, 'setLog', date).some(
+      (setLog) => setLog.loggedAt > loggedAt,
+    );
+    if (!hasLaterSet && app.restCountdown.getState()?.sessionDate === date) dismissRest(app);
     await storeStatus(app, date);
   });
 }

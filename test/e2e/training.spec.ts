@@ -46,10 +46,12 @@ test('a session is logged, corrected and finished', async ({
   await loadField.fill('21,25');
   await logSet(3);
   await checkScreen('session-invalid');
+  await expect(page.getByText(t('session.errors.load'))).toBeInViewport({ ratio: 1 });
   await loadField.fill('145');
   await setWritesFailing(true);
   await logSet(3);
   await checkScreen('session-failed-save');
+  await expect(page.getByText(t('common.couldNotSave'))).toBeInViewport({ ratio: 1 });
   await setWritesFailing(false);
   await pressControl(t('common.retry'));
   await pressControl(new RegExp(t('session.editSet', { setNo: 3 })));
@@ -108,6 +110,11 @@ test('a session is swapped, replaced and skipped', async ({
   await pressControl(t('body.useToday'));
   await checkScreen('session-replace-question');
   await pressControl(t('body.replace'));
+  await pressControl(t('session.addExercise'));
+  await page.getByRole('searchbox').fill('goblet');
+  await pressControl(new RegExp(`^Goblet.*${t('exercises.equipmentTypes.dumbbell')}`));
+  await expect(page.getByRole('heading', { name: /^Goblet/ })).toBeInViewport();
+  await checkScreen('session-added-exercise');
   await pressControl(t('session.skip'));
 
   await expect(page.getByRole('button', { name: t('session.reopen') })).toBeVisible();
@@ -161,6 +168,18 @@ test('the Body tab previews days and rotations', async ({
   await page.getByText(t('body.chosenToday')).scrollIntoViewIfNeeded();
   await expect(page.getByText(t('body.backToProgramme'))).toBeVisible();
   await checkScreen('body-rotation-chosen');
+
+  await pressControl(new RegExp(t('body.chosenToday')));
+  await pressControl(t('session.logSet', { setNo: 1 }));
+  await pressControl(t('session.finish'));
+  await pressControl(t('common.close'));
+  await pressControl(t('body.segments.programme'), 'tab');
+  await checkScreen('body-rotation-finished');
+  await page.getByText(t('body.finishedInstead', { title: 'Hotel' })).scrollIntoViewIfNeeded();
+  await checkScreen('body-finished-instead');
+  await pressControl(new RegExp(t('body.day', { dayIndex: 38 })));
+  await pressControl(t('body.doToday'));
+  await checkScreen('body-replace-finished');
 });
 
 test('the library searches, filters and takes own exercises', async ({

@@ -25,8 +25,9 @@ const en = {
     minutes: '{{value}}\u00A0min',
   },
   perSide: '{{target}} each side',
-  perHand: 'Load per hand',
+  dumbbellLoad: 'Load of one dumbbell',
   lastTime: 'last time {{value}}',
+  copyLastTime: 'Use last time’s {{value}} for set {{setNo}}',
   columns: {
     setNo: 'Set',
     lastTime: 'Last time',
@@ -109,8 +110,9 @@ const de: Translation<typeof en> = {
     minutes: '{{value}}\u00A0Min.',
   },
   perSide: '{{target}} je Seite',
-  perHand: 'Gewicht pro Hand',
+  dumbbellLoad: 'Gewicht einer Hantel',
   lastTime: 'zuletzt {{value}}',
+  copyLastTime: 'Zuletzt {{value}}, für Satz {{setNo}} übernehmen',
   columns: {
     setNo: 'Nr.',
     lastTime: 'Zuletzt',
@@ -126,7 +128,7 @@ const de: Translation<typeof en> = {
     seconds: 'Sekunden',
   },
   errors: {
-    load: 'Gib 0 bis 1000 kg ein, mit höchstens einer Nachkommastelle.',
+    load: 'Gib 0 bis 1000 kg ein, mit höchstens einer Dezimalstelle.',
     reps: 'Gib 0 bis 999 ganze Wiederholungen ein.',
     minutes: 'Gib 0 bis 999 ganze Minuten ein.',
     seconds: 'Gib 0 bis 999 ganze Sekunden ein.',

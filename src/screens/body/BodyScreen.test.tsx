@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { readStoredRecords } from '../../../test/launchApp';
+import { buildSessionOn } from '../../../test/progressRecords';
 import { TODAY } from '../../../test/records';
 import { pressControl, renderApp, typeText } from '../../../test/renderApp';
 import { buildCustomExercise, buildLoggedSet, SQUAT_ID } from '../../../test/trainingRecords';
@@ -50,6 +51,31 @@ test('a rotation asks before it replaces a session with sets', async () => {
 
   expect(screen.getByText(/The set you have logged is kept/)).toBeOnTheScreen();
   expect(await readStoredRecords(services.storage, 'session')).toEqual([]);
+});
+
+test('replacing a finished session with sets says that it reopens', async () => {
+  const records = { session: [buildSessionOn(TODAY, 'completed')], setLog: [buildLoggedSet()] };
+  await renderApp({ url, records });
+  await chooseRotation();
+
+  expect(screen.getByText(/opens it again\. The set you have logged is kept/)).toBeOnTheScreen();
+});
+
+test('a day names the other session that was finished on its date', async () => {
+  const session = [{ ...buildSessionOn(TODAY, 'completed'), dayIndex: 36 }];
+  await renderApp({ url, settings, records: { session } });
+
+  expect(screen.getByLabelText(/^Day 37.*Finished instead: Day 36/)).toBeOnTheScreen();
+});
+
+test('an empty search offers a new exercise with that name', async () => {
+  await renderApp({ url });
+  await pressControl('Library', 'tab');
+  typeText('Search exercises', 'Tyre flip ');
+  await pressControl('Create “Tyre flip”');
+
+  expect(screen.getByRole('heading', { name: 'New exercise' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tyre flip');
 });
 
 test('an empty search offers to clear the filters', async () => {

@@ -46,8 +46,11 @@ export function BodyScreen() {
   const closeSheet = () => setOpenSheet(null);
   const previewPlan = (plan: SessionPlan) => setOpenSheet({ kind: 'plan', plan });
 
-  function createExercise() {
-    setOpenSheet({ kind: 'exercise', exercise: createCustomExercise(app.services.createId(), '') });
+  function createExercise(name: string) {
+    setOpenSheet({
+      kind: 'exercise',
+      exercise: createCustomExercise(app.services.createId(), name),
+    });
   }
 
   const heading = {
@@ -59,7 +62,7 @@ export function BodyScreen() {
     library: {
       title: t('body.segments.library'),
       subtitle: t('exercises.librarySubtitle'),
-      action: { icon: Plus, label: t('exercises.create'), onPress: createExercise },
+      action: { icon: Plus, label: t('exercises.create'), onPress: () => createExercise('') },
     },
   }[segment];
 
@@ -104,7 +107,7 @@ export function BodyScreen() {
   return (
     <Screen accent={colors.train} isScrollable={false} header={header} sheet={sheet}>
       {segment === 'library' ? (
-        <Library />
+        <Library onCreate={createExercise} />
       ) : (
         <ScrollView key={segment} contentContainerStyle={styles.content}>
           <ChosenPlanCard date={today} onPreview={previewPlan} />

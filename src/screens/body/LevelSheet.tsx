@@ -8,7 +8,7 @@ import { useSheet } from '../../components/useSheet';
 import { useApp } from '../../hooks/useApp';
 import { useSettings } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
-import { updateSettings } from '../../store/settings';
+import { changeLevel } from '../../store/sessions';
 import { colors } from '../../theme';
 
 export function LevelSheet({ onClose }: { onClose: () => void }) {
@@ -26,7 +26,7 @@ export function LevelSheet({ onClose }: { onClose: () => void }) {
       <Text color={colors.textSecondary}>{t('body.levelNote')}</Text>
       <LevelPicker
         value={settings.level}
-        onChange={(level) => save.run(() => updateSettings(app, { level }), sheet.close)}
+        onChange={(level) => save.run(() => changeLevel(app, level), sheet.close)}
       />
     </Sheet>
   );

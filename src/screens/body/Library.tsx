@@ -8,7 +8,7 @@ import { convertCustomExercise } from '../../domain/exercises';
 import { useActiveExercises, useCustomExercises } from '../../hooks/useExercises';
 import { ExerciseBrowser } from '../exercises/ExerciseBrowser';
 
-export function Library() {
+export function Library({ onCreate }: { onCreate: (name: string) => void }) {
   const { t } = useTranslation();
   const activeExercises = useActiveExercises();
   const customExercises = useCustomExercises();
@@ -34,6 +34,7 @@ export function Library() {
         )
       }
       onClearFilters={() => setIsArchiveSelected(false)}
+      onCreate={onCreate}
       onSelect={({ id }) => router.navigate(`/exercises/${id}`)}
     />
   );

@@ -37,7 +37,7 @@ export function ProgrammeNode({ date, isFirst, isLast, onPreview }: ProgrammeNod
   // The level is left out, because a day trained at an earlier level was not missed.
   const isScheduledDay = isSamePlan({ ...plan, level: scheduledPlan.level }, scheduledPlan);
   const isTrained = isScheduledDay && (status === 'completed' || status === 'in_progress');
-  const isDone = isTrained && status === 'completed';
+  const isDone = status === 'completed';
   const shownPlan = isTrained ? plan : scheduledPlan;
   const details = joinDetails(
     isToday ? t('common.today') : formatDate(date, 'weekdayDayMonthShort'),
@@ -45,10 +45,12 @@ export function ProgrammeNode({ date, isFirst, isLast, onPreview }: ProgrammeNod
       ? t(`session.statuses.${status}`)
       : formatPlanSize(scheduledPlan),
   );
+  const substituteText =
+    isDone && !isScheduledDay && t('body.finishedInstead', { title: formatPlanTitle(plan) });
 
   return (
     <Touchable
-      aria-label={joinLabel(formatPlanTitle(shownPlan), details)}
+      aria-label={joinLabel(formatPlanTitle(shownPlan), details, substituteText)}
       onPress={() => (isTrained ? router.navigate(`/session/${date}`) : onPreview(scheduledPlan))}
       style={styles.row}
     >
@@ -76,6 +78,11 @@ export function ProgrammeNode({ date, isFirst, isLast, onPreview }: ProgrammeNod
         <Text variant="caption" color={colors.textSecondary}>
           {details}
         </Text>
+        {substituteText && (
+          <Text variant="caption" color={colors.train}>
+            {substituteText}
+          </Text>
+        )}
       </View>
       <Icon icon={ChevronRight} size={18} />
     </Touchable>

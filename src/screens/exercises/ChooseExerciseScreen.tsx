@@ -17,14 +17,14 @@ import {
   type CustomExercise,
   type Exercise,
 } from '../../domain/exercises';
-import { appendTarget, swapTarget } from '../../domain/sessionItems';
+import { appendTarget, canSwapTo, hasExercise } from '../../domain/sessionItems';
 import { useApp } from '../../hooks/useApp';
 import { useDateParam } from '../../hooks/useDateParam';
 import { useDaySession } from '../../hooks/useDaySession';
 import { useActiveExercises, useExerciseLookup } from '../../hooks/useExercises';
 import { useSave } from '../../hooks/useSave';
 import { useFormatter } from '../../i18n/useFormatter';
-import { updateTargets } from '../../store/sessions';
+import { swapExercise, updateTargets } from '../../store/sessions';
 import { colors } from '../../theme';
 import { NotFoundScreen } from '../errors/NotFoundScreen';
 
@@ -38,34 +38,35 @@ function ChooseExerciseView({ date, original }: { date: IsoDate; original: Exerc
   const [sessionItems] = useState(useDaySession(date).items);
   const [newExercise, setNewExercise] = useState<CustomExercise | null>(null);
   const pattern = original?.movementPattern;
+  const originalId = original?.id;
 
   const candidates = useMemo(
     () =>
-      exercises.filter(
-        ({ id, movementPattern }) =>
-          (!pattern || movementPattern === pattern) &&
-          !sessionItems.some(({ target }) => target.exerciseId === id),
+      exercises.filter(({ id, movementPattern }) =>
+        pattern
+          ? movementPattern === pattern && id !== originalId && canSwapTo(sessionItems, id)
+          : !hasExercise(sessionItems, id),
       ),
-    [exercises, pattern, sessionItems],
+    [exercises, pattern, originalId, sessionItems],
   );
 
   function chooseExercise(exercise: Exercise) {
     save.run(
       () =>
-        updateTargets(app, date, (items) =>
-          original ? swapTarget(items, original, exercise) : appendTarget(items, exercise),
-        ),
+        original
+          ? swapExercise(app, date, original, exercise)
+          : updateTargets(app, date, (items) => appendTarget(items, exercise)),
       goBack,
     );
   }
 
-  function createExercise() {
-    const exercise = createCustomExercise(app.services.createId(), '');
+  function createExercise(name: string) {
+    const exercise = createCustomExercise(app.services.createId(), name);
     const { movementPattern, muscleGroup } = original ?? exercise;
     setNewExercise({ ...exercise, movementPattern, muscleGroup });
   }
 
-  const createAction = { label: t('exercises.create'), onPress: createExercise };
+  const createAction = { label: t('exercises.create'), onPress: () => createExercise('') };
   return (
     <Screen
       accent={colors.train}
@@ -91,7 +92,11 @@ function ChooseExerciseView({ date, original }: { date: IsoDate; original: Exerc
       }
     >
       {candidates.length > 0 ? (
-        <ExerciseBrowser exercises={candidates} onSelect={chooseExercise} />
+        <ExerciseBrowser
+          exercises={candidates}
+          onSelect={chooseExercise}
+          onCreate={createExercise}
+        />
       ) : (
         <EmptyState icon={SearchX} message={t('exercises.noAlternatives')} action={createAction} />
       )}

@@ -20,13 +20,13 @@ import {
   MUSCLE_GROUPS,
 } from '../../domain/exercises';
 import { useApp } from '../../hooks/useApp';
-import { useExerciseDays } from '../../hooks/useExercises';
+import { useCustomExercises, useExerciseDays } from '../../hooks/useExercises';
 import { useLengthError } from '../../hooks/useLengthError';
 import { useSave } from '../../hooks/useSave';
 import { saveCustomExercise } from '../../store/exercises';
 
 interface CustomExerciseSheetProps {
-  /** A stored exercise, or a new one with an empty name. */
+  /** A stored exercise, or a new one. */
   exercise: CustomExercise;
   /** Called after the sheet has closed. */
   onSaved?: (exercise: CustomExercise) => void;
@@ -40,6 +40,8 @@ export function CustomExerciseSheet({ exercise, onSaved, onClose }: CustomExerci
   const sheet = useSheet(onClose);
   const [draft, setDraft] = useState(exercise);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  // Captured on opening, so that the title does not change while the sheet slides out.
+  const [isStored] = useState(useCustomExercises().some(({ id }) => id === exercise.id));
   const hasHistory = useExerciseDays(exercise.id).length > 0;
   const nameLengthError = useLengthError(draft.name, MAX_EXERCISE_NAME_LENGTH);
   const notesError = useLengthError(draft.notes, MAX_EXERCISE_NOTES_LENGTH);
@@ -60,7 +62,7 @@ export function CustomExerciseSheet({ exercise, onSaved, onClose }: CustomExerci
   return (
     <Sheet
       sheet={sheet}
-      title={t(exercise.name === '' ? 'exercises.create' : 'exercises.edit')}
+      title={t(isStored ? 'exercises.edit' : 'exercises.create')}
       hasUnsavedInput={draft !== exercise}
       footer={
         <>

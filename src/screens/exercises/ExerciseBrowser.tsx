@@ -1,17 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import SearchX from 'lucide-react-native/icons/search-x';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FilterSheet } from './FilterSheet';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipWrap } from '../../components/ChipGroup';
-import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
+import { SearchResultList } from '../../components/SearchResultList';
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { getBundledExercise } from '../../content/exercises';
 import {
   type Equipment,
@@ -35,17 +36,27 @@ interface ExerciseBrowserProps {
   /** A chip after the muscle group and equipment filters. */
   extraFilter?: ReactNode;
   onClearFilters?: () => void;
+  /** Receives the query of a search without results. */
+  onCreate: (name: string) => void;
   onSelect: (exercise: Exercise) => void;
 }
 
 export function ExerciseBrowser(props: ExerciseBrowserProps) {
-  const { exercises, extraFilter, onClearFilters, onSelect } = props;
+  const { exercises, extraFilter, onClearFilters, onCreate, onSelect } = props;
   const { t } = useTranslation();
   const { language } = useFormatter();
   const [filter, setFilter] = useState(EMPTY_EXERCISE_FILTER);
   const [openFilter, setOpenFilter] = useState<'muscleGroup' | 'equipment' | null>(null);
-  const index = useMemo(() => indexExercises(exercises, language), [exercises, language]);
+  const index = useMemo(
+    () =>
+      indexExercises(exercises, language, ({ muscleGroup, equipment }) => [
+        t(`exercises.muscleGroups.${muscleGroup}`),
+        t(`exercises.equipmentTypes.${equipment}`),
+      ]),
+    [exercises, language, t],
+  );
   const results = searchExercises(index, filter);
+  const name = filter.query.trim();
 
   const getMuscleName = (muscleGroup: MuscleGroup) => t(`exercises.muscleGroups.${muscleGroup}`);
   const getEquipmentName = (equipment: Equipment) => t(`exercises.equipmentTypes.${equipment}`);
@@ -54,6 +65,29 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
     setFilter(EMPTY_EXERCISE_FILTER);
     onClearFilters?.();
   }
+
+  function createExercise() {
+    Keyboard.dismiss();
+    onCreate(name);
+  }
+
+  // More compact than EmptyState, so that both actions fit on a small screen.
+  const noResults = (
+    <View style={styles.noResults}>
+      <Text color={colors.textSecondary} isCentered>
+        {t('exercises.noResults')}
+      </Text>
+      {name !== '' && (
+        <TextButton
+          icon={Plus}
+          color={colors.train}
+          label={t('exercises.createNamed', { name })}
+          onPress={createExercise}
+        />
+      )}
+      <Button variant="outline" label={t('exercises.clearFilters')} onPress={clearFilters} />
+    </View>
+  );
 
   const filters = (
     <View style={styles.filters}>
@@ -91,9 +125,8 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
           onChange={(query) => setFilter({ ...filter, query })}
         />
       </View>
-      <FlashList
-        // FlashList 2.0 throws on the late layout event of a row that shorter `data` has removed.
-        key={results.length}
+      <SearchResultList
+        searchKey={JSON.stringify([filter, exercises.length])}
         data={results}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -112,17 +145,7 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
           />
         )}
         ListHeaderComponent={filters}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            message={t('exercises.noResults')}
-            action={{ label: t('exercises.clearFilters'), onPress: clearFilters }}
-          />
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
+        ListEmptyComponent={noResults}
       />
       {openFilter === 'muscleGroup' && (
         <FilterSheet
@@ -158,6 +181,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
+  noResults: { gap: spacing.sm, paddingTop: spacing.md },
   filters: { gap: spacing.sm + spacing.xs, paddingTop: spacing.sm },
-  list: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
 });

@@ -9,6 +9,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ItemView } from './ItemView';
 import type { ActiveItem } from './useActiveItem';
 import { EmptyState } from '../../components/EmptyState';
+import { ScrollToViewContext, useScrollToView } from '../../components/scrollToView';
 import { TextButton } from '../../components/TextButton';
 import type { IsoDate } from '../../domain/dates';
 import type { SessionItem } from '../../domain/sessionItems';
@@ -29,7 +30,8 @@ interface ItemListProps {
 
 export function ItemList({ date, items, activeItem, onEditSet }: ItemListProps) {
   const { t } = useTranslation();
-  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const { scrollRef, contentRef, scrollToView } =
+    useScrollToView<ComponentRef<typeof KeyboardAwareScrollView>>();
   const revealedIndex = useRef(0);
   const [isIgnoringTaps, setIsIgnoringTaps] = useState(false);
 
@@ -55,29 +57,35 @@ export function ItemList({ date, items, activeItem, onEditSet }: ItemListProps) 
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}
     >
-      {items.map((item, index) => (
-        <View
-          key={item.target.exerciseId}
-          onLayout={({ nativeEvent }) => revealIfActivated(index, nativeEvent.layout.y)}
-          style={isIgnoringTaps && styles.inert}
-        >
-          <ItemView
-            date={date}
-            item={item}
-            isActive={index === activeItem.index}
-            onActivate={() => activeItem.pinAt(index)}
-            onEditSet={onEditSet}
-            onLogSet={() => {
-              activeItem.resumeAt(index);
-              setIsIgnoringTaps(true);
-            }}
-            onSwap={() => {
-              activeItem.resumeAt(index);
-              router.navigate(`/exercises/choose?date=${date}&swapId=${item.target.exerciseId}`);
-            }}
-          />
-        </View>
-      ))}
+      <View ref={contentRef} collapsable={false}>
+        <ScrollToViewContext value={scrollToView}>
+          {items.map((item, index) => (
+            <View
+              key={item.target.exerciseId}
+              onLayout={({ nativeEvent }) => revealIfActivated(index, nativeEvent.layout.y)}
+              style={isIgnoringTaps && styles.inert}
+            >
+              <ItemView
+                date={date}
+                item={item}
+                isActive={index === activeItem.index}
+                onActivate={() => activeItem.pinAt(index)}
+                onEditSet={onEditSet}
+                onLogSet={() => {
+                  activeItem.resumeAt(index);
+                  setIsIgnoringTaps(true);
+                }}
+                onSwap={() => {
+                  activeItem.resumeAt(index);
+                  router.navigate(
+                    `/exercises/choose?date=${date}&swapId=${item.target.exerciseId}`,
+                  );
+                }}
+              />
+            </View>
+          ))}
+        </ScrollToViewContext>
+      </View>
       {items.length === 0 && <EmptyState icon={Dumbbell} message={t('session.noExercises')} />}
       <View style={styles.addButton}>
         <TextButton

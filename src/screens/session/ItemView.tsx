@@ -56,8 +56,8 @@ export function ItemView(props: ItemViewProps) {
   }
 
   const fields = getSetFields(exercise);
-  const rows = listSetRows({ item, lastTimeSets, drafts, fields, language });
-  const isLoadPerHand = exercise.equipment === 'dumbbell' && fields.includes('load');
+  const rows = listSetRows({ item, lastTimeSets, drafts, exercise, language });
+  const hasDumbbellLoad = exercise.equipment === 'dumbbell' && fields.includes('load');
   const nextRow = rows.find(({ setLog }) => !setLog);
 
   function addSet() {
@@ -70,12 +70,12 @@ export function ItemView(props: ItemViewProps) {
     <Card style={styles.card}>
       <View style={styles.heading}>
         <View style={styles.title}>
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.2}>
             {name}
           </Text>
           <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.5}>
             {joinDetails(formatTarget(target), target.loadHint?.[language])}
-            {isLoadPerHand && `\n${t('session.perHand')}`}
+            {hasDumbbellLoad && `\n${t('session.dumbbellLoad')}`}
           </Text>
         </View>
         <IconButton
@@ -100,8 +100,8 @@ export function ItemView(props: ItemViewProps) {
             row={row}
             fields={fields}
             isNext={row === nextRow}
-            onChange={(field, text) =>
-              setDrafts({ ...drafts, [row.setNo]: { ...drafts[row.setNo], [field]: text } })
+            onChange={(changes) =>
+              setDrafts({ ...drafts, [row.setNo]: { ...drafts[row.setNo], ...changes } })
             }
             onLog={(values) => {
               onLogSet();

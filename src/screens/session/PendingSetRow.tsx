@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { use, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
@@ -7,10 +8,18 @@ import { getKeypadProps, useSetForm } from './useSetForm';
 import { Icon } from '../../components/Icon';
 import { InlineError, SaveError } from '../../components/InlineError';
 import { Input } from '../../components/Input';
+import { ScrollToViewContext } from '../../components/scrollToView';
 import { Tick } from '../../components/Tick';
 import { Touchable } from '../../components/Touchable';
-import type { SetField, SetFields, SetRow, SetValues } from '../../domain/setInput';
+import {
+  formatSetInput,
+  type SetFields,
+  type SetInput,
+  type SetRow,
+  type SetValues,
+} from '../../domain/setInput';
 import { joinLabel } from '../../i18n/formatters';
+import { useFormatter } from '../../i18n/useFormatter';
 import { colors, createGlow, radii, sizes, spacing, typography } from '../../theme';
 
 /** On Android a centred single-line input swallows a drag that should scroll the screen. */
@@ -23,20 +32,30 @@ interface PendingSetRowProps {
   fields: SetFields;
   /** Whether this is the first set that is not logged. */
   isNext: boolean;
-  onChange: (field: SetField, text: string) => void;
+  onChange: (changes: Partial<SetInput>) => void;
   onLog: (values: SetValues) => Promise<void>;
 }
 
 export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingSetRowProps) {
   const { t } = useTranslation();
+  const { language } = useFormatter();
+  const scrollToView = use(ScrollToViewContext);
+  const rowRef = useRef<View>(null);
   const { setNo, input } = row;
   const form = useSetForm({ input, fields, write: onLog, onSaved: () => Keyboard.dismiss() });
   const errorMessages = fields.flatMap((field) => form.getError(field) ?? []);
 
+  function revealRow() {
+    if (rowRef.current) scrollToView?.(rowRef.current);
+  }
+
   return (
-    <View>
+    <View ref={rowRef} collapsable={false}>
       <View style={tableStyles.row}>
-        <SetLabelCells row={row} />
+        <SetLabelCells
+          row={row}
+          onCopy={(values) => onChange(formatSetInput(values, fields, language))}
+        />
         {fields.map((field) => (
           <Input
             key={field}
@@ -45,7 +64,7 @@ export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingS
             label={joinLabel(t('session.set', { setNo }), t(`session.fields.${field}`))}
             value={input[field]}
             placeholder="—"
-            onChangeText={(text) => onChange(field, text)}
+            onChangeText={(text) => onChange({ [field]: text })}
             isInvalid={form.getError(field) !== null}
             maxFontSizeMultiplier={MAX_FIGURE_SCALE}
             style={[
@@ -70,11 +89,15 @@ export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingS
         </Touchable>
       </View>
       {errorMessages.map((message) => (
-        <View key={message} style={styles.error}>
+        <View key={message} onLayout={revealRow} style={styles.error}>
           <InlineError message={message} />
         </View>
       ))}
-      {form.hasSaveFailed && <SaveError onRetry={form.submitSet} />}
+      {form.hasSaveFailed && (
+        <View onLayout={revealRow} style={styles.error}>
+          <SaveError onRetry={form.submitSet} />
+        </View>
+      )}
     </View>
   );
 }

@@ -112,9 +112,12 @@ export function PlanSheet({ date, plan, onChosen, onClose }: PlanSheetProps) {
     >
       {isConfirming ? (
         <StatusText color={colors.textSecondary}>
-          {setCount > 0
-            ? t('body.replaceWithSets', { count: setCount })
-            : t('body.replaceFinished')}
+          {[
+            session.status === 'completed' && t('body.replaceFinished'),
+            setCount > 0 && t('body.replaceWithSets', { count: setCount }),
+          ]
+            .filter(Boolean)
+            .join(' ')}
         </StatusText>
       ) : (
         <PlanPreview

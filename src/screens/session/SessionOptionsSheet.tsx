@@ -8,7 +8,12 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useSheet } from '../../components/useSheet';
 import type { IsoDate } from '../../domain/dates';
 import type { ExerciseTarget } from '../../domain/programme';
-import { getLastSetNo, resizeTarget, type SessionItem } from '../../domain/sessionItems';
+import {
+  getLastSetNo,
+  resizeTarget,
+  restoreTarget,
+  type SessionItem,
+} from '../../domain/sessionItems';
 import { useApp } from '../../hooks/useApp';
 import { useDaySession } from '../../hooks/useDaySession';
 import { useExerciseLookup } from '../../hooks/useExercises';
@@ -35,7 +40,7 @@ export function SessionOptionsSheet(props: SessionOptionsSheetProps) {
   const sheet = useSheet(onClose);
   const getExercise = useExerciseLookup();
   const { restTimerEnabled } = useSettings();
-  const targets = useDaySession(date).items.map(({ target }) => target);
+  const sessionItems = useDaySession(date).items;
 
   function removeLastSet({ exerciseId, sets }: ExerciseTarget) {
     saveOrOfferRetry(app, () =>
@@ -43,10 +48,14 @@ export function SessionOptionsSheet(props: SessionOptionsSheetProps) {
     );
   }
 
-  function removeExercise({ exerciseId }: ExerciseTarget) {
+  function removeExercise(target: ExerciseTarget) {
+    const { exerciseId } = target;
+    const index = sessionItems.findIndex((item) => item.target.exerciseId === exerciseId);
     saveOrOfferRetry(app, async () => {
       await updateTargets(app, date, (items) => resizeTarget(items, exerciseId, 0));
-      offerUndo(app, t('session.exerciseRemoved'), () => updateTargets(app, date, () => targets));
+      offerUndo(app, t('session.exerciseRemoved'), () =>
+        updateTargets(app, date, (items) => restoreTarget(items, target, index)),
+      );
     });
   }
 

@@ -10,7 +10,7 @@ import {
   settleUi,
   typeText,
 } from '../../../test/renderApp';
-import { buildLoggedSet, SQUAT_ID } from '../../../test/trainingRecords';
+import { buildLoggedSet, buildTarget, SQUAT_ID } from '../../../test/trainingRecords';
 
 const url = `/session/${TODAY}`;
 
@@ -120,13 +120,44 @@ test('a session whose status write was lost still shows as in progress', async (
   expect(screen.getByText('Day 1 · In progress')).toBeOnTheScreen();
 });
 
-test('an added exercise joins the session', async () => {
+test('an added exercise becomes the active one', async () => {
   await renderApp({ url });
   await pressControl('Add exercise');
   typeText('Search exercises', 'band chest press');
   await pressControl(/^Band chest press/);
 
-  expect(screen.getByRole('button', { name: 'Band chest press, 3 × 8–12' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Band chest press' })).toBeOnTheScreen();
+  expect(screen.getByText('3 × 8–12')).toBeOnTheScreen();
+});
+
+test('swapping back makes the started exercise active again', async () => {
+  const items = [
+    buildTarget({ sets: 1 }),
+    buildTarget({ exerciseId: 'barbell-back-squat', sets: 2 }),
+    buildTarget({ exerciseId: 'burpee' }),
+  ];
+  const session = [{ ...buildSessionOn(TODAY, 'in_progress'), items }];
+  await renderApp({ url, records: { session, setLog: [buildLoggedSet()] } });
+  await pressControl('Swap');
+  typeText('Search exercises', 'goblet dumbbell');
+  await pressControl(/^Goblet squat/);
+
+  expect(screen.getByRole('heading', { name: 'Goblet squat' })).toBeOnTheScreen();
+});
+
+test('a tap on last time copies its values into the row', async () => {
+  const date = '2027-01-04';
+  const setLog = [buildLoggedSet({ date }), buildLoggedSet({ date, setNo: 2, loadKg: 24 })];
+  await renderApp({ url, records: { setLog } });
+  await pressControl(/^Use last time.* for set 2$/);
+
+  expect(screen.getByLabelText('Set 2, Load in kg')).toHaveDisplayValue('24');
+});
+
+test('a dumbbell exercise says which load to enter', async () => {
+  await renderApp({ url });
+
+  expect(screen.getByText(/Load of one dumbbell/)).toBeOnTheScreen();
 });
 
 test('a swap offers only the same movement pattern', async () => {

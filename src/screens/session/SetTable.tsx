@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import type { SetFields, SetRow } from '../../domain/setInput';
+import { Touchable } from '../../components/Touchable';
+import type { SetFields, SetRow, SetValues } from '../../domain/setInput';
 import { useTrainingText } from '../../hooks/useTrainingText';
 import { colors, sizes, spacing } from '../../theme';
 
@@ -35,26 +36,37 @@ export function SetTableHeader({ fields }: { fields: SetFields }) {
   );
 }
 
+interface SetLabelCellsProps {
+  row: SetRow;
+  /** Makes last time's values a button. */
+  onCopy?: (lastTimeSet: SetValues) => void;
+}
+
 /** The first two cells of a row: the set's number and last time's values. */
-export function SetLabelCells({ row }: { row: SetRow }) {
+export function SetLabelCells({ row: { setNo, lastTimeSet }, onCopy }: SetLabelCellsProps) {
   const { t } = useTranslation();
   const { formatSet, formatShortSet } = useTrainingText();
-  const { setNo, lastTimeSet } = row;
+  const textProps = { variant: 'caption', maxFontSizeMultiplier: MAX_LABEL_SCALE } as const;
   return (
     <>
       <Text aria-hidden maxFontSizeMultiplier={MAX_LABEL_SCALE} style={tableStyles.setNo}>
         {setNo}
       </Text>
-      <Text
-        aria-hidden={!lastTimeSet}
-        aria-label={lastTimeSet && t('session.lastTime', { value: formatSet(lastTimeSet) })}
-        variant="caption"
-        color={colors.textTertiary}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        style={tableStyles.lastTime}
-      >
-        {lastTimeSet ? formatShortSet(lastTimeSet) : '—'}
-      </Text>
+      {lastTimeSet && onCopy ? (
+        <Touchable
+          aria-label={t('session.copyLastTime', { setNo, value: formatSet(lastTimeSet) })}
+          onPress={() => onCopy(lastTimeSet)}
+          style={tableStyles.lastTime}
+        >
+          <Text {...textProps} color={colors.train}>
+            {formatShortSet(lastTimeSet)}
+          </Text>
+        </Touchable>
+      ) : (
+        <Text {...textProps} aria-hidden color={colors.textTertiary} style={tableStyles.lastTime}>
+          {lastTimeSet ? formatShortSet(lastTimeSet) : '—'}
+        </Text>
+      )}
     </>
   );
 }
@@ -62,7 +74,7 @@ export function SetLabelCells({ row }: { row: SetRow }) {
 export const tableStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   setNo: { width: '11%' },
-  lastTime: { flex: 1 },
+  lastTime: { flex: 1, justifyContent: 'center' },
   load: { width: 70 },
   minutes: { width: 52 },
   reps: { width: 52, marginLeft: spacing.xs },

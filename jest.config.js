@@ -5,6 +5,7 @@ process.env.TZ = 'Europe/Berlin';
 const sharedOptions = { modulePathIgnorePatterns: ['<rootDir>/dev/dist'] };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
   projects: [

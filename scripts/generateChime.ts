@@ -32,7 +32,11 @@ function sumModes(seconds: number): number {
 
 /** Starts and ends at zero, which prevents clicks. */
 function getEnvelope(seconds: number): number {
-  const ramp = Math.min(1, seconds / ATTACK_SECONDS, (DURATION_SECONDS - seconds) / FADE_OUT_SECONDS);
+  const ramp = Math.min(
+    1,
+    seconds / ATTACK_SECONDS,
+    (DURATION_SECONDS - seconds) / FADE_OUT_SECONDS,
+  );
   return Math.sin((ramp * Math.PI) / 2) ** 2;
 }
 

@@ -11,7 +11,7 @@ import { FORMAT_VERSION } from '../src/storage/recordSchemas';
 export const TODAY: IsoDate = '2027-01-11';
 export const DEFAULT_NOW = `${TODAY}T07:12:00+01:00`;
 
-export function buildSettings(overrides: Partial<Settings> = {}): Settings {
+function buildSettings(overrides: Partial<Settings> = {}): Settings {
   return {
     ...createSettings({ language: 'en', level: 'beginner', programmeStart: TODAY }),
     ...overrides,

@@ -17,7 +17,7 @@ const SECOND_FAKE_RING: RingDevice = { id: 'second-fake-ring', name: 'COLMI R10_
 
 /** The duration of each step: finding a ring, connecting, and taking one reading. */
 export const FAKE_STEP_MS = 1000;
-export const FAKE_READINGS = [71, 69, 66, 65, 63, 62];
+const FAKE_READINGS = [71, 69, 66, 65, 63, 62];
 const READING_COUNT_BEFORE_DISCONNECT = 2;
 
 export interface FakeRingLink extends RingLink {

@@ -42,11 +42,16 @@ export function Row({
             {label}
           </Text>
         )}
-        <Text variant="subheading" numberOfLines={maxLines} maxFontSizeMultiplier={1.6}>
+        <Text variant="subheading" numberOfLines={maxLines} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {subtitle && (
-          <Text variant="caption" color={colors.textSecondary} numberOfLines={maxLines}>
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            numberOfLines={maxLines}
+            maxFontSizeMultiplier={1.75}
+          >
             {subtitle}
           </Text>
         )}

@@ -22,7 +22,7 @@ export function TextButton({
   return (
     <Touchable onPress={onPress} style={styles.button}>
       {icon && <Icon icon={icon} size={sizes.smallIcon} color={color} />}
-      <Text variant="control" color={color} style={styles.label}>
+      <Text variant="control" color={color} maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import type { IsoDate, Timestamp } from './dates';
 
-export const WORKOUT_TYPES = [
+const WORKOUT_TYPES = [
   'walking',
   'running',
   'cycling',

@@ -15,7 +15,7 @@ const DEFAULT_TARGET = { sets: 3, reps: '8-12', loadHint: null, restSeconds: 90 
 const DEFAULT_TIMED_REPS = '30';
 const STEADY_CARDIO_TARGET = { sets: 1, reps: '1200', loadHint: null, restSeconds: 0 };
 
-export function createTarget({ id, measurementType, isSteadyCardio }: Exercise): ExerciseTarget {
+function createTarget({ id, measurementType, isSteadyCardio }: Exercise): ExerciseTarget {
   if (isSteadyCardio) return { ...STEADY_CARDIO_TARGET, exerciseId: id };
   const reps = measurementType === 'duration' ? DEFAULT_TIMED_REPS : DEFAULT_TARGET.reps;
   return { ...DEFAULT_TARGET, exerciseId: id, reps };

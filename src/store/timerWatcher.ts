@@ -47,11 +47,11 @@ export function watchTimer(app: AppContext): () => void {
       // A timeout can fire before the clock reaches the end time, and is then scheduled again.
       const now = Date.now();
       if (getTimerStatus(timer, now) === 'finished') feedback.playChime();
-      synchronize(now);
+      synchronizeTimer(now);
     }, remainingMs);
   }
 
-  function synchronize(now = Date.now()) {
+  function synchronizeTimer(now = Date.now()) {
     clearTimeouts();
     void app.runExclusive(() => reconcileNotification(app)).catch(ignoreError);
     const timer = app.clock.getState().isForeground ? getTimer(app) : undefined;
@@ -67,12 +67,12 @@ export function watchTimer(app: AppContext): () => void {
     }
   }
 
-  synchronize();
+  synchronizeTimer();
   const unsubscribeFromClock = app.clock.subscribe((state, previousState) => {
-    if (state.isForeground !== previousState.isForeground) synchronize();
+    if (state.isForeground !== previousState.isForeground) synchronizeTimer();
   });
   const unsubscribeFromRecords = app.records.state.subscribe((state, previousState) => {
-    if (selectTimer(state) !== selectTimer(previousState)) synchronize();
+    if (selectTimer(state) !== selectTimer(previousState)) synchronizeTimer();
   });
   return () => {
     unsubscribeFromClock();

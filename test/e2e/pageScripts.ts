@@ -53,7 +53,11 @@ export function scaleText(fontScale: number): void {
     memoizedProps: { maxFontSizeMultiplier?: number } | null;
   }
 
-  for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]:not([data-scaled])')) {
+  const texts = document.querySelectorAll<HTMLElement>(
+    ':is([dir="auto"], span):not([data-scaled])',
+  );
+  // Children come first, so that they do not inherit a size that is already scaled.
+  for (const element of [...texts].reverse()) {
     const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
     let fiber = (fiberEntry?.[1] ?? null) as Fiber | null;
     while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 const en = {
   appName: 'Askesis',
   tagline: 'Train. Eat. Sit. Reflect.',
-  chooseLanguage: 'Choose your language · Wähle deine Sprache',
+  chooseLanguage: 'Choose your language · Wähle\u00a0deine\u00a0Sprache',
   step: 'Step {{step}} of {{stepCount}}',
   disclaimerEyebrow: 'Before you begin',
   understand: 'I understand',
@@ -26,7 +26,7 @@ const en = {
 const de: Translation<typeof en> = {
   appName: 'Askesis',
   tagline: 'Training. Essen. Stille. Rückblick.',
-  chooseLanguage: 'Choose your language · Wähle deine Sprache',
+  chooseLanguage: 'Choose your language · Wähle\u00a0deine\u00a0Sprache',
   step: 'Schritt {{step}} von {{stepCount}}',
   disclaimerEyebrow: 'Bevor du beginnst',
   understand: 'Verstanden',

@@ -66,7 +66,7 @@ const en = {
   noExercises: 'This session has no exercises.',
   rest: {
     label: 'Rest',
-    setting: 'Rest countdown',
+    setting: 'Rest timer',
     settingDetail: 'Starts after each set',
     extend: '+{{seconds}}\u00A0s',
     dismiss: 'End rest',
@@ -151,7 +151,7 @@ const de: Translation<typeof en> = {
   noExercises: 'Diese Einheit hat keine Übungen.',
   rest: {
     label: 'Pause',
-    setting: 'Pausenuhr',
+    setting: 'Pausentimer',
     settingDetail: 'Startet nach jedem Satz',
     extend: '+{{seconds}}\u00A0s',
     dismiss: 'Pause beenden',

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import '../../../test/setup/flashListLayout';
 import { readStoredRecords } from '../../../test/launchApp';
 import { buildSessionOn } from '../../../test/progressRecords';
 import { TODAY } from '../../../test/records';

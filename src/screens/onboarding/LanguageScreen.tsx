@@ -25,7 +25,7 @@ export function LanguageScreen() {
 
   const footer = (
     <>
-      <Text variant="caption" color={colors.textSecondary} isCentered>
+      <Text variant="caption" color={colors.textSecondary} isCentered maxFontSizeMultiplier={1.6}>
         {t('onboarding.chooseLanguage')}
       </Text>
       {LANGUAGES.map((language) => (

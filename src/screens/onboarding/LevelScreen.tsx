@@ -50,11 +50,6 @@ export function LevelScreen() {
       footer={
         <>
           <Button label={t('common.continue')} onPress={continueToReminders} />
-          <TextButton
-            icon={ArchiveRestore}
-            label={t('backup.restore.title')}
-            onPress={() => setOpenSheet('restore')}
-          />
           <StepDots step={3} />
         </>
       }
@@ -66,6 +61,11 @@ export function LevelScreen() {
           label={t('common.startDate')}
           value={choice.programmeStart}
           onChange={(programmeStart) => setChoice({ ...choice, programmeStart })}
+        />
+        <TextButton
+          icon={ArchiveRestore}
+          label={t('backup.restore.title')}
+          onPress={() => setOpenSheet('restore')}
         />
       </View>
     </Screen>

@@ -1,4 +1,5 @@
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { DayTasks } from './DayTasks';
 import { LateNightRows } from './LateNightRows';
 import { ReadingCard } from './ReadingCard';
-import { Header } from '../../components/Header';
+import { goBack, Header } from '../../components/Header';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
@@ -22,13 +23,14 @@ import { WorkoutSheet } from '../devices/WorkoutSheet';
 
 interface DayScreenProps {
   date: IsoDate;
-  hasBackButton?: boolean;
+  /** For a day opened above another screen. A back arrow would sit on top of "Previous day". */
+  hasCloseButton?: boolean;
   /** Shown above the reading. */
   notice?: ReactNode;
   onDateChange: (date: IsoDate) => void;
 }
 
-export function DayScreen({ date, hasBackButton, notice, onDateChange }: DayScreenProps) {
+export function DayScreen({ date, hasCloseButton, notice, onDateChange }: DayScreenProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -39,7 +41,9 @@ export function DayScreen({ date, hasBackButton, notice, onDateChange }: DayScre
 
   const header = (
     <Header
-      hasBackButton={hasBackButton}
+      leadingAction={
+        hasCloseButton ? { icon: X, label: t('common.close'), onPress: goBack } : undefined
+      }
       eyebrow={joinDetails(
         isToday && t('common.today'),
         date === shiftDate(today, -1) && t('common.yesterday'),

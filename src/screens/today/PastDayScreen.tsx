@@ -10,7 +10,7 @@ export function PastDayScreen() {
   if (!date) return <NotFoundScreen />;
   return (
     <DayScreen
-      hasBackButton
+      hasCloseButton
       date={date}
       onDateChange={(newDate) => router.setParams({ date: newDate })}
     />

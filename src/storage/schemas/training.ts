@@ -16,7 +16,7 @@ import {
 import { LEVELS, PROGRAMME_DAY_COUNT } from '../../domain/programme';
 import { MAX_LOAD_KG, MAX_REPS, SESSION_SOURCES, SESSION_STATUSES } from '../../domain/sessions';
 
-export const exerciseTargetSchema = v.object({
+const exerciseTargetSchema = v.object({
   exerciseId: idSchema,
   sets: createIntegerSchema(1),
   reps: v.pipe(v.string(), v.regex(/^\d+(-\d+)?$/)),

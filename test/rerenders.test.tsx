@@ -12,7 +12,7 @@ import { MealSheet } from '../src/screens/meals/MealSheet';
 import { MindScreen } from '../src/screens/mind/MindScreen';
 import { ProgressScreen } from '../src/screens/progress/ProgressScreen';
 import { AllReadingsScreen } from '../src/screens/readings/AllReadingsScreen';
-import { ReflectionEditor } from '../src/screens/reflection/ReflectionEditor';
+import { DayTextField } from '../src/screens/reflection/DayTextField';
 import { TabsLayout } from '../src/screens/root/TabsLayout';
 import { ItemView } from '../src/screens/session/ItemView';
 import { RestBar } from '../src/screens/session/RestBar';
@@ -73,11 +73,11 @@ async function renderOverAllTabs(url: string) {
   for (const tabUrl of [...TAB_URLS, url]) await navigateTo(tabUrl);
 }
 
-test('typing a reflection re-renders only its editor', async () => {
+test('typing a reflection re-renders only its field', async () => {
   await renderOverAllTabs(`/reflection/${TODAY}`);
   typeText('Evening reflection', 'Cal');
 
-  await expectRerenderOnlyIn(ReflectionEditor, () => typeText('Evening reflection', 'Calm'));
+  await expectRerenderOnlyIn(DayTextField, () => typeText('Evening reflection', 'Calm'));
 });
 
 test('the first keystroke of a reflection re-renders no tab', async () => {

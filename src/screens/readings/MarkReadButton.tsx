@@ -5,7 +5,7 @@ import { goBack } from '../../components/Header';
 import { SaveError } from '../../components/InlineError';
 import type { IsoDate } from '../../domain/dates';
 import { useApp } from '../../hooks/useApp';
-import { useDayEntry } from '../../hooks/useDayEntry';
+import { useIsReadingDone } from '../../hooks/useDayEntry';
 import { useSave } from '../../hooks/useSave';
 import { updateDayEntry } from '../../store/dayEntries';
 
@@ -13,7 +13,7 @@ export function MarkReadButton({ date }: { date: IsoDate }) {
   const { t } = useTranslation();
   const app = useApp();
   const save = useSave();
-  const isRead = useDayEntry(date)?.readingDone ?? false;
+  const isRead = useIsReadingDone(date);
 
   function toggleRead() {
     save.run(

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { AutosaveStatus } from './useAutosave';
 import { InlineError, SaveError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
+import type { DraftStatus } from '../../store/dayTextDraft';
 import { colors, sizes, spacing } from '../../theme';
 
 interface AutosaveIndicatorProps {
-  status: AutosaveStatus;
+  status: DraftStatus;
   onRetry: () => void;
 }
 

@@ -1,26 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Field } from '../../components/Field';
-import { isReflectionTooLong, MAX_REFLECTION_LENGTH } from '../../domain/dayEntries';
+import { type DayText, isReflectionTooLong, MAX_REFLECTION_LENGTH } from '../../domain/dayEntries';
 import { useFormatter } from '../../i18n/useFormatter';
+import type { DayTextDraft } from '../../store/dayTextDraft';
 import { typography } from '../../theme';
 
 const COUNTER_THRESHOLD = 9000;
 
 interface DayTextFieldProps {
+  draft: DayTextDraft;
+  field: keyof DayText;
   label: string;
   placeholder: string;
-  value: string;
   minHeight: number;
-  onChangeText: (value: string) => void;
-  onBlur: () => void;
 }
 
 /** It has no `maxLength`, which would cut a long paste without a word. */
-export function DayTextField({ value, minHeight, ...fieldProps }: DayTextFieldProps) {
+export function DayTextField({ draft, field, minHeight, ...fieldProps }: DayTextFieldProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const value = useStore(draft.state, ({ text }) => text[field]);
   const lengths = {
     length: formatNumber(value.length),
     maxLength: formatNumber(MAX_REFLECTION_LENGTH),
@@ -29,6 +31,8 @@ export function DayTextField({ value, minHeight, ...fieldProps }: DayTextFieldPr
     <Field
       {...fieldProps}
       value={value}
+      onChangeText={(newValue) => draft.setField(field, newValue)}
+      onBlur={() => void draft.saveNow()}
       multiline
       // The field grows and the screen scrolls, which keeps the caret above the keyboard.
       scrollEnabled={false}

@@ -1,37 +1,41 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AutosaveIndicator } from './AutosaveIndicator';
 import { DayTextField } from './DayTextField';
-import { useAutosave } from './useAutosave';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
 import { ReflectionPrompt } from '../../components/ReflectionPrompt';
 import { Screen } from '../../components/Screen';
 import type { IsoDate } from '../../domain/dates';
 import { hasDayText } from '../../domain/dayEntries';
-import { useDayEntry, useDayReading } from '../../hooks/useDayEntry';
+import { useApp } from '../../hooks/useApp';
+import { useDayReading } from '../../hooks/useDayEntry';
 import { useDayLabel } from '../../hooks/useDayLabel';
+import { createDayTextDraft, selectDraftStatus } from '../../store/dayTextDraft';
 import { colors, spacing } from '../../theme';
 
-/** The month of `date` must have loaded, because the stored text is read only once. */
 export function ReflectionEditor({ date }: { date: IsoDate }) {
   const { t } = useTranslation();
+  const app = useApp();
   const navigation = useNavigation();
   const dayLabel = useDayLabel(date);
   const reading = useDayReading(date);
-  const { reflection = '', dayNote = '' } = useDayEntry(date) ?? {};
-  const { text, status, setText, saveNow, clearText } = useAutosave(date, { reflection, dayNote });
+  const [draft] = useState(() => createDayTextDraft(app, date));
+  const status = useStore(draft.state, selectDraftStatus);
+  const hasText = useStore(draft.state, ({ text }) => hasDayText(text));
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [blockedExit, setBlockedExit] = useState<{ leave: () => void } | null>(null);
 
+  useEffect(() => draft.startAutosave(), [draft]);
   usePreventRemove(status !== 'unchanged' && status !== 'saved', ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
-    void saveNow().then((isStored) => (isStored ? leave() : setBlockedExit({ leave })));
+    void draft.saveNow().then((isStored) => (isStored ? leave() : setBlockedExit({ leave })));
   });
 
   const deleteAction = {
@@ -45,9 +49,9 @@ export function ReflectionEditor({ date }: { date: IsoDate }) {
         hasBackButton
         eyebrow={dayLabel}
         title={t('reflection.title')}
-        action={hasDayText(text) ? deleteAction : undefined}
+        action={hasText ? deleteAction : undefined}
       />
-      <AutosaveIndicator status={status} onRetry={() => void saveNow()} />
+      <AutosaveIndicator status={status} onRetry={() => void draft.saveNow()} />
     </>
   );
   const sheet = (
@@ -58,7 +62,7 @@ export function ReflectionEditor({ date }: { date: IsoDate }) {
           title={t('reflection.deleteTitle')}
           message={t('reflection.deleteMessage')}
           confirmLabel={t('common.delete')}
-          onConfirm={clearText}
+          onConfirm={draft.clearText}
           onClose={() => setIsConfirmingDelete(false)}
         />
       )}
@@ -83,17 +87,15 @@ export function ReflectionEditor({ date }: { date: IsoDate }) {
           label={t('reflection.eveningReflection')}
           placeholder={t('reflection.reflectionPlaceholder')}
           minHeight={230}
-          value={text.reflection}
-          onChangeText={(value) => setText({ ...text, reflection: value })}
-          onBlur={() => void saveNow()}
+          draft={draft}
+          field="reflection"
         />
         <DayTextField
           label={t('reflection.dayNote')}
           placeholder={t('reflection.dayNotePlaceholder')}
           minHeight={160}
-          value={text.dayNote}
-          onChangeText={(value) => setText({ ...text, dayNote: value })}
-          onBlur={() => void saveNow()}
+          draft={draft}
+          field="dayNote"
         />
       </View>
     </Screen>

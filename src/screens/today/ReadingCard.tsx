@@ -10,14 +10,14 @@ import { Tick } from '../../components/Tick';
 import { Touchable } from '../../components/Touchable';
 import type { IsoDate } from '../../domain/dates';
 import { getExcerpt } from '../../domain/readings';
-import { useDayEntry, useDayReading } from '../../hooks/useDayEntry';
+import { useDayReading, useIsReadingDone } from '../../hooks/useDayEntry';
 import { joinLabel } from '../../i18n/formatters';
 import { colors, spacing } from '../../theme';
 
 export function ReadingCard({ date }: { date: IsoDate }) {
   const { t } = useTranslation();
   const reading = useDayReading(date);
-  const isRead = useDayEntry(date)?.readingDone ?? false;
+  const isRead = useIsReadingDone(date);
   const label = joinLabel(
     t('readings.morningReading'),
     reading.title,

@@ -23,12 +23,12 @@ export interface WeekTotals {
 export function listDayProgress(months: MonthRecords, period: Period): DayProgress[] {
   return listDates(period).map((date) => ({
     date,
-    doneTasks: listDoneTasks(months[toIsoMonth(date)] ?? EMPTY_DATED_RECORDS, date),
+    doneTasks: listDoneTasks(months.get(toIsoMonth(date)) ?? EMPTY_DATED_RECORDS, date),
   }));
 }
 
 export function getWeekTotals(months: MonthRecords, week: Period): WeekTotals {
-  const records = listMonths(week).flatMap((month) => months[month] ?? []);
+  const records = listMonths(week).flatMap((month) => months.get(month) ?? []);
   const isInWeek = ({ date }: { date: IsoDate }) => isInPeriod(date, week);
   const sets = records.flatMap(({ setLog }) => setLog.filter(isInWeek));
   const practices = records.flatMap(({ practiceLog }) => practiceLog.filter(isInWeek));

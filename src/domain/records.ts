@@ -63,7 +63,7 @@ export type DatedRecords = RecordSet<DatedType>;
 /** All records, in the grouping in which they are stored. */
 export interface GroupedRecords {
   undated: UndatedRecords;
-  months: Readonly<Record<IsoMonth, DatedRecords>>;
+  months: ReadonlyMap<IsoMonth, DatedRecords>;
 }
 
 export const DAMAGE_KINDS = ['read_failed', 'corrupt_key', 'invalid_records'] as const;
@@ -100,11 +100,11 @@ export function filterByDate<Item extends { date: IsoDate }>(
 
 export function groupRecords(records: RecordSet): GroupedRecords {
   const undated = mapKeysToValues(UNDATED_TYPES, (type) => records[type]) as UndatedRecords;
-  const months: Record<IsoMonth, DatedRecords> = {};
+  const months = new Map<IsoMonth, DatedRecords>();
   for (const type of DATED_TYPES) {
     const datedRecords: RecordList<DatedType> = records[type];
     for (const [month, items] of groupBy(datedRecords, ({ date }) => toIsoMonth(date))) {
-      months[month] = { ...(months[month] ?? EMPTY_DATED_RECORDS), [type]: items };
+      months.set(month, { ...(months.get(month) ?? EMPTY_DATED_RECORDS), [type]: items });
     }
   }
   return { undated, months };
@@ -112,9 +112,7 @@ export function groupRecords(records: RecordSet): GroupedRecords {
 
 /** The inverse of `groupRecords`, with dated records in month order. */
 export function flattenRecords({ undated, months }: GroupedRecords): RecordSet {
-  const monthRecords = Object.keys(months)
-    .sort()
-    .flatMap((month) => months[month] ?? []);
+  const monthRecords = [...months.keys()].sort().flatMap((month) => months.get(month) ?? []);
   const datedRecords = mapKeysToValues(DATED_TYPES, (type) =>
     monthRecords.flatMap((records): RecordList<DatedType> => records[type]),
   );

@@ -16,7 +16,7 @@ type MetadataStatus = 'current' | 'unwritten' | 'unreadable';
 
 /** Lists the non-empty partitions with settings last, as `inferGeneration` requires. */
 export function listPartitions({ undated, months }: GroupedRecords) {
-  const datedPartitions = Object.entries(months).flatMap(([month, records]) =>
+  const datedPartitions = [...months].flatMap(([month, records]) =>
     DATED_TYPES.map((type) => ({ partition: { type, month }, records: records[type] })),
   );
   const undatedPartitions = UNDATED_TYPES.toReversed().map((type) => ({

@@ -130,7 +130,7 @@ export async function shareExport(
   };
 
   const onSlice = createSliceListener(onProgress);
-  const months = Object.keys(state.months).sort();
+  const months = [...state.months.keys()].sort();
   let body = '';
   for (const [index, month] of months.entries()) {
     body += formatMonth(selectMonth(state, month), context);

@@ -67,7 +67,7 @@ test('a read that finishes after unlinking writes nothing', async () => {
   const { app } = await launchLinkedApp();
   await Promise.all([refreshHealthDay(app, TODAY), updateSettings(app, { healthLinked: false })]);
 
-  expect(app.records.state.getState().months).toEqual({});
+  expect(app.records.state.getState().months).toEqual(new Map());
 });
 
 test('an older heart rate from Health does not replace a newer one', async () => {

@@ -44,7 +44,7 @@ export class RecordStore {
   readonly state = createStore<RecordState>(() => ({
     status: 'opening',
     undated: EMPTY_UNDATED_RECORDS,
-    months: {},
+    months: new Map(),
     pendingMonths: [],
     damage: [],
   }));
@@ -65,7 +65,11 @@ export class RecordStore {
         return;
       }
       const undated = await this.readRecordSet(UNDATED_TYPES, null);
-      this.publish({ undated, months: {}, pendingMonths: this.database.generation.storedMonths });
+      this.publish({
+        undated,
+        months: new Map(),
+        pendingMonths: this.database.generation.storedMonths,
+      });
       await this.readMonth(firstMonth);
       this.state.setState({ status: 'ready' });
     });
@@ -100,7 +104,8 @@ export class RecordStore {
   ): Promise<void> {
     return this.enqueue(async () => {
       await this.readMonth(month);
-      const getRecords = () => (this.state.getState().months[month] ?? EMPTY_DATED_RECORDS)[type];
+      const getRecords = () =>
+        (this.state.getState().months.get(month) ?? EMPTY_DATED_RECORDS)[type];
       await this.updatePartition({ type, month }, getRecords, update);
     });
   }
@@ -185,7 +190,7 @@ export class RecordStore {
     const { months, pendingMonths } = this.state.getState();
     if (!pendingMonths.includes(month)) return;
     this.publish({
-      months: { ...months, [month]: await this.readRecordSet(DATED_TYPES, month) },
+      months: new Map(months).set(month, await this.readRecordSet(DATED_TYPES, month)),
       pendingMonths: pendingMonths.filter((pendingMonth) => pendingMonth !== month),
     });
   }
@@ -205,8 +210,8 @@ export class RecordStore {
     if (month === null) {
       this.publish({ undated: { ...undated, [type]: records } });
     } else {
-      const monthRecords = { ...(months[month] ?? EMPTY_DATED_RECORDS), [type]: records };
-      this.publish({ months: { ...months, [month]: monthRecords } });
+      const monthRecords = { ...(months.get(month) ?? EMPTY_DATED_RECORDS), [type]: records };
+      this.publish({ months: new Map(months).set(month, monthRecords) });
     }
   }
 

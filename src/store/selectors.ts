@@ -17,7 +17,7 @@ export function selectSettings(state: RecordState): Settings | undefined {
 
 /** Empty for a month that has not loaded. */
 export function selectMonth(state: RecordState, month: IsoMonth): DatedRecords {
-  return state.months[month] ?? EMPTY_DATED_RECORDS;
+  return state.months.get(month) ?? EMPTY_DATED_RECORDS;
 }
 
 export function selectDayRecords<Type extends DatedType>(
@@ -30,10 +30,10 @@ export function selectDayRecords<Type extends DatedType>(
 
 /** Sorts once per change, however many selectors run. */
 const listNewestFirst = memoizeByIdentity((months: RecordState['months']) =>
-  Object.keys(months)
+  [...months.keys()]
     .sort()
     .reverse()
-    .map((month) => months[month] ?? EMPTY_DATED_RECORDS),
+    .map((month) => months.get(month) ?? EMPTY_DATED_RECORDS),
 );
 
 /** One list per loaded month, newest month first. A list keeps its identity until it changes. */

@@ -5,7 +5,6 @@ import type { PeriodNavigation } from './usePeriodNavigation';
 import { WeekGrid } from './WeekGrid';
 import { WeeklyCharts } from './WeeklyCharts';
 import { LoadingState } from '../../components/LoadingState';
-import { mapKeysToValues } from '../../domain/collections';
 import { clampDate, listMonths, listWeeksUntil } from '../../domain/periods';
 import { getWeekTotals, listDayProgress } from '../../domain/progress';
 import { useFocusedRecords } from '../../hooks/useFocusedRecords';
@@ -19,8 +18,8 @@ export function PeriodOverview({ navigation }: { navigation: PeriodNavigation })
   const weeks = listWeeksUntil(clampDate(period.end, history), weekCount);
   const shownMonths = [...new Set([period, ...weeks].flatMap(listMonths))];
   const isLoaded = useLoadedMonths(shownMonths);
-  const months = useFocusedRecords((state) =>
-    mapKeysToValues(shownMonths, (month) => selectMonth(state, month)),
+  const months = useFocusedRecords(
+    (state) => new Map(shownMonths.map((month) => [month, selectMonth(state, month)])),
   );
   if (!isLoaded) return <LoadingState />;
 

@@ -17,7 +17,7 @@ export function usePeriodNavigation() {
   const today = useToday();
   const { programmeStart } = useSettings();
   const history = useFocusedRecords(({ months, pendingMonths }) =>
-    getHistoryPeriod([...Object.keys(months), ...pendingMonths], programmeStart, today),
+    getHistoryPeriod([...months.keys(), ...pendingMonths], programmeStart, today),
   );
   const [unit, setUnit] = useState<PeriodUnit>('week');
   // Null follows today past midnight.

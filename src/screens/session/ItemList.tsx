@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ComponentRef, useEffect, useRef, useState } from 'react';
+import { type ComponentRef, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { ItemView } from './ItemView';
 import type { ActiveItem } from './useActiveItem';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollToViewContext, useScrollToView } from '../../components/scrollToView';
+import { TapGuard } from '../../components/TapGuard';
 import { TextButton } from '../../components/TextButton';
 import type { IsoDate } from '../../domain/dates';
 import type { SessionItem } from '../../domain/sessionItems';
@@ -18,8 +19,6 @@ import { sizes, spacing } from '../../theme';
 
 /** Keeps the focused row and its error message above the keyboard. */
 const KEYBOARD_OFFSET = 96;
-/** Logging a set moves other controls under the finger, which a second tap must not hit. */
-const DOUBLE_TAP_MS = 350;
 
 interface ItemListProps {
   date: IsoDate;
@@ -33,13 +32,7 @@ export function ItemList({ date, items, activeItem, onEditSet }: ItemListProps) 
   const { scrollRef, contentRef, scrollToView } =
     useScrollToView<ComponentRef<typeof KeyboardAwareScrollView>>();
   const revealedIndex = useRef(0);
-  const [isIgnoringTaps, setIsIgnoringTaps] = useState(false);
-
-  useEffect(() => {
-    if (!isIgnoringTaps) return;
-    const timeout = setTimeout(() => setIsIgnoringTaps(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timeout);
-  }, [isIgnoringTaps]);
+  const loggedSetCount = items.flatMap(({ setLogs }) => setLogs).length;
 
   function revealIfActivated(index: number, top: number) {
     if (index !== activeItem.index || index === revealedIndex.current) return;
@@ -59,31 +52,29 @@ export function ItemList({ date, items, activeItem, onEditSet }: ItemListProps) 
     >
       <View ref={contentRef} collapsable={false}>
         <ScrollToViewContext value={scrollToView}>
-          {items.map((item, index) => (
-            <View
-              key={item.target.exerciseId}
-              onLayout={({ nativeEvent }) => revealIfActivated(index, nativeEvent.layout.y)}
-              style={isIgnoringTaps && styles.inert}
-            >
-              <ItemView
-                date={date}
-                item={item}
-                isActive={index === activeItem.index}
-                onActivate={() => activeItem.pinAt(index)}
-                onEditSet={onEditSet}
-                onLogSet={() => {
-                  activeItem.resumeAt(index);
-                  setIsIgnoringTaps(true);
-                }}
-                onSwap={() => {
-                  activeItem.resumeAt(index);
-                  router.navigate(
-                    `/exercises/choose?date=${date}&swapId=${item.target.exerciseId}`,
-                  );
-                }}
-              />
-            </View>
-          ))}
+          <TapGuard layoutKey={loggedSetCount}>
+            {items.map((item, index) => (
+              <View
+                key={item.target.exerciseId}
+                onLayout={({ nativeEvent }) => revealIfActivated(index, nativeEvent.layout.y)}
+              >
+                <ItemView
+                  date={date}
+                  item={item}
+                  isActive={index === activeItem.index}
+                  onActivate={() => activeItem.pinAt(index)}
+                  onEditSet={onEditSet}
+                  onLogSet={() => activeItem.resumeAt(index)}
+                  onSwap={() => {
+                    activeItem.resumeAt(index);
+                    router.navigate(
+                      `/exercises/choose?date=${date}&swapId=${item.target.exerciseId}`,
+                    );
+                  }}
+                />
+              </View>
+            ))}
+          </TapGuard>
         </ScrollToViewContext>
       </View>
       {items.length === 0 && <EmptyState icon={Dumbbell} message={t('session.noExercises')} />}
@@ -100,6 +91,5 @@ export function ItemList({ date, items, activeItem, onEditSet }: ItemListProps) 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.screenMargin },
-  inert: { pointerEvents: 'none' },
   addButton: { paddingVertical: spacing.sm },
 });

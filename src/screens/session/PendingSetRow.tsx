@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     textAlignVertical: 'center',
   },
   nextInput: { borderColor: colors.train },
-  laterInput: { color: colors.textTertiary },
+  laterInput: { color: colors.textSecondary },
   nextTick: {
     width: 34,
     height: 34,

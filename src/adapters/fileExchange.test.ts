@@ -45,7 +45,11 @@ jest.mock('expo-file-system', () => {
     }
   }
 
-  return { File, Directory, Paths: { cache: 'file:///cache' } };
+  return {
+    File,
+    Directory,
+    Paths: { cache: 'file:///cache', document: { parentDirectory: 'file:///app' } },
+  };
 });
 
 function pickText(text: string) {
@@ -102,6 +106,14 @@ test('deleting cached files removes shared and picked copies only', async () => 
   await fileExchange.deleteCachedFiles();
 
   expect([...mockFiles.keys()]).toEqual(['file:///cache/font.ttf']);
+});
+
+test('deleting cached files removes the copy that the iOS picker made', async () => {
+  mockFiles.set('file:///app/tmp/app.askesis-Inbox/backup.json', Buffer.from('text'));
+
+  await fileExchange.deleteCachedFiles();
+
+  expect(mockFiles.size).toBe(0);
 });
 
 test('deleting cached files succeeds when there are none', async () => {

@@ -1,12 +1,24 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
+import appConfig from '../../app.json';
 import type { FileExchange } from '../services/fileExchange';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** Where expo-document-picker copies a picked file. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+
+function listCopyDirectories(): Directory[] {
+  const directories = [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME].map(
+    (name) => new Directory(Paths.cache, name),
+  );
+  if (Platform.OS !== 'ios') return directories;
+  // The system picker makes a copy of its own, which expo-document-picker leaves behind.
+  const inboxName = `${appConfig.expo.ios.bundleIdentifier}-Inbox`;
+  return [...directories, new Directory(Paths.document.parentDirectory, 'tmp', inboxName)];
+}
 
 export const fileExchange: FileExchange = {
   async shareFile({ name, mimeType, text }) {
@@ -30,8 +42,7 @@ export const fileExchange: FileExchange = {
   },
 
   deleteCachedFiles() {
-    for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-      const directory = new Directory(Paths.cache, name);
+    for (const directory of listCopyDirectories()) {
       if (directory.exists) directory.delete();
     }
     return Promise.resolve();

@@ -110,9 +110,13 @@ export function groupRecords(records: RecordSet): GroupedRecords {
   return { undated, months };
 }
 
+export function listOldestFirst(months: GroupedRecords['months']): DatedRecords[] {
+  return [...months.keys()].sort().flatMap((month) => months.get(month) ?? []);
+}
+
 /** The inverse of `groupRecords`, with dated records in month order. */
 export function flattenRecords({ undated, months }: GroupedRecords): RecordSet {
-  const monthRecords = [...months.keys()].sort().flatMap((month) => months.get(month) ?? []);
+  const monthRecords = listOldestFirst(months);
   const datedRecords = mapKeysToValues(DATED_TYPES, (type) =>
     monthRecords.flatMap((records): RecordList<DatedType> => records[type]),
   );

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { AppContext } from './appContext';
 import { loadAllRecords } from './damage';
 import { createSliceListener } from './scheduling';
-import { selectMonth, selectSettings } from './selectors';
+import { selectSettings } from './selectors';
 import { getBundledExercise } from '../content/exercises';
 import { compareText } from '../domain/collections';
 import { toIsoDate } from '../domain/dates';
@@ -11,7 +11,7 @@ import { hasDayText, hasText } from '../domain/dayEntries';
 import type { CustomExercise } from '../domain/exercises';
 import type { Language } from '../domain/language';
 import type { ProgressListener } from '../domain/progressListener';
-import type { DatedRecords } from '../domain/records';
+import { type DatedRecords, listOldestFirst } from '../domain/records';
 import { FORMATTERS } from '../i18n/formatters';
 import { BYTE_ORDER_MARK, type CsvRow, formatCsvRows } from '../storage/export/csv';
 import { escapeMarkdown } from '../storage/export/markdown';
@@ -130,10 +130,10 @@ export async function shareExport(
   };
 
   const onSlice = createSliceListener(onProgress);
-  const months = [...state.months.keys()].sort();
+  const months = listOldestFirst(state.months);
   let body = '';
-  for (const [index, month] of months.entries()) {
-    body += formatMonth(selectMonth(state, month), context);
+  for (const [index, records] of months.entries()) {
+    body += formatMonth(records, context);
     await onSlice((index + 1) / months.length);
   }
   if (body === '') return false;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createTaskQueue, ignoreError, yieldToEventLoop } from './scheduling';
+import { isFailedRead } from '../domain/damage';
 import type { IsoMonth } from '../domain/dates';
 import type { ProgressListener } from '../domain/progressListener';
 import {
@@ -149,7 +150,7 @@ export class RecordStore {
   private listFailedReads(): Partition[] {
     return this.state
       .getState()
-      .damage.filter(({ kind }) => kind === 'read_failed')
+      .damage.filter(isFailedRead)
       .map(({ type, month }) => ({ type, month }));
   }
 

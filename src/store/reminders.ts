@@ -10,6 +10,7 @@ import { ignoreError } from './scheduling';
 import { selectSettings } from './selectors';
 import { showToast } from './toast';
 import { removeById, upsertById } from '../domain/collections';
+import { isFailedRead } from '../domain/damage';
 import { type Reminder, validateReminder } from '../domain/reminders';
 import { TIMER_NOTIFICATION_ID } from '../services/notifier';
 
@@ -63,9 +64,9 @@ export async function setReminderEnabled(
 
 /** Null after a failed read, when the stored reminders are unknown. */
 function selectActiveReminders(state: RecordState): Reminder[] | null {
-  const hasReadFailed = state.damage.some(
-    ({ type, kind }) => kind === 'read_failed' && (type === 'reminder' || type === 'settings'),
-  );
+  const hasReadFailed = state.damage
+    .filter(isFailedRead)
+    .some(({ type }) => type === 'reminder' || type === 'settings');
   if (hasReadFailed) return null;
   return selectSettings(state) ? state.undated.reminder.filter(({ enabled }) => enabled) : [];
 }

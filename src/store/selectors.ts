@@ -6,6 +6,7 @@ import {
   type DatedType,
   EMPTY_DATED_RECORDS,
   filterByDate,
+  listOldestFirst,
   type RecordList,
 } from '../domain/records';
 import type { Settings } from '../domain/settings';
@@ -30,10 +31,7 @@ export function selectDayRecords<Type extends DatedType>(
 
 /** Sorts once per change, however many selectors run. */
 const listNewestFirst = memoizeByIdentity((months: RecordState['months']) =>
-  [...months.keys()]
-    .sort()
-    .reverse()
-    .map((month) => months.get(month) ?? EMPTY_DATED_RECORDS),
+  listOldestFirst(months).reverse(),
 );
 
 /** One list per loaded month, newest month first. A list keeps its identity until it changes. */

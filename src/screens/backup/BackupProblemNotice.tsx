@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -29,11 +27,10 @@ export function BackupProblemNotice({ problem }: { problem: BackupProblem }) {
   }
 
   const message = formatProblem();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
   return (
     <>
-      <Notice title={t('backup.problem.title')} message={message} />
+      <Notice isAnnounced title={t('backup.problem.title')} message={message} />
       <Text color={colors.textSecondary}>{t('backup.problem.unchanged')}</Text>
     </>
   );

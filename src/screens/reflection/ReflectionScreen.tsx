@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
+import { isFailedRead } from '../../domain/damage';
 import { type IsoDate, toIsoMonth } from '../../domain/dates';
 import { useApp } from '../../hooks/useApp';
 import { useDateParam } from '../../hooks/useDateParam';
@@ -21,10 +22,9 @@ function ReflectionLoader({ date }: { date: IsoDate }) {
   const dayLabel = useDayLabel(date);
   const isLoaded = useLoadedDay(date);
   const hasReadFailed = useRecords(({ damage }) =>
-    damage.some(
-      ({ type, month, kind }) =>
-        kind === 'read_failed' && type === 'dayEntry' && month === toIsoMonth(date),
-    ),
+    damage
+      .filter(isFailedRead)
+      .some(({ type, month }) => type === 'dayEntry' && month === toIsoMonth(date)),
   );
   if (isLoaded && !hasReadFailed) return <ReflectionEditor key={date} date={date} />;
 

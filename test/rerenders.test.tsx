@@ -1,27 +1,27 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildDayEntry, TODAY } from './records';
 import { advanceTime, pressControl, renderApp, settleUi, typeText } from './renderApp';
 import { layOutTabs } from './tabLayout';
+import { Field } from '../src/components/Field';
+import { Header } from '../src/components/Header';
+import { SearchField } from '../src/components/SearchField';
 import { SECOND_MS } from '../src/domain/dates';
-import { BodyScreen } from '../src/screens/body/BodyScreen';
 import { ExerciseBrowser } from '../src/screens/exercises/ExerciseBrowser';
-import { JournalScreen } from '../src/screens/journal/JournalScreen';
-import { MealSheet } from '../src/screens/meals/MealSheet';
-import { MindScreen } from '../src/screens/mind/MindScreen';
-import { ProgressScreen } from '../src/screens/progress/ProgressScreen';
-import { AllReadingsScreen } from '../src/screens/readings/AllReadingsScreen';
-import { DayTextField } from '../src/screens/reflection/DayTextField';
-import { TabsLayout } from '../src/screens/root/TabsLayout';
-import { ItemView } from '../src/screens/session/ItemView';
+import { JournalSearch } from '../src/screens/journal/JournalSearch';
+import { ReadingResults } from '../src/screens/readings/ReadingResults';
+import { AutosaveIndicator } from '../src/screens/reflection/AutosaveIndicator';
+import { PendingSetRow } from '../src/screens/session/PendingSetRow';
 import { RestBar } from '../src/screens/session/RestBar';
 import { TimerDial } from '../src/screens/timer/TimerDial';
+import { ReflectionRow } from '../src/screens/today/ReflectionRow';
 
 type Instance = typeof screen.UNSAFE_root;
 type Component = Parameters<typeof screen.UNSAFE_root.findAllByType>[0];
 
 const TAB_URLS = ['/body', '/mind', '/journal', '/progress', '/'];
+const REFLECTION_LABEL = 'Evening reflection';
 
 function getName({ type }: Instance): string {
   return typeof type === 'string' ? type : type.name;
@@ -38,26 +38,14 @@ async function listRerenderedInstances(action: () => unknown): Promise<Instance[
   return listInstances(screen.UNSAFE_root).filter(({ props }) => !previousProps.has(props));
 }
 
-/** `action` must re-render part of the first `component`, and nothing outside it. */
-async function expectRerenderOnlyIn(component: Component, action: () => unknown) {
+/** `action` must re-render something, and nothing outside the allowed roots. */
+async function expectRerenderOnlyIn(listAllowedRoots: () => Instance[], action: () => unknown) {
   const rerenderedInstances = await listRerenderedInstances(action);
-  const allowedInstances = new Set(
-    screen.UNSAFE_root.findAllByType(component).slice(0, 1).flatMap(listInstances),
-  );
+  const allowedInstances = new Set(listAllowedRoots().flatMap(listInstances));
   const unexpectedInstances = rerenderedInstances.filter((item) => !allowedInstances.has(item));
 
   expect(rerenderedInstances.length).toBeGreaterThan(0);
   expect(unexpectedInstances.map(getName)).toEqual([]);
-}
-
-async function expectNoRerenderIn(components: Component[], action: () => unknown) {
-  const rerenderedInstances = await listRerenderedInstances(action);
-  const watchedInstances = new Set(
-    components.flatMap((component) => listInstances(screen.UNSAFE_root.findByType(component))),
-  );
-
-  expect(rerenderedInstances.length).toBeGreaterThan(0);
-  expect(rerenderedInstances.filter((item) => watchedInstances.has(item)).map(getName)).toEqual([]);
 }
 
 async function navigateTo(url: string) {
@@ -73,57 +61,101 @@ async function renderOverAllTabs(url: string) {
   for (const tabUrl of [...TAB_URLS, url]) await navigateTo(tabUrl);
 }
 
+function findAll(...components: Component[]): Instance[] {
+  return components.flatMap((component) => screen.UNSAFE_getAllByType(component));
+}
+
+function findField(label: string): Instance[] {
+  return findAll(Field).filter(({ props }) => props.label === label);
+}
+
+async function openFocusedReflection() {
+  await renderOverAllTabs(`/reflection/${TODAY}`);
+  fireEvent(screen.getByLabelText(REFLECTION_LABEL), 'focus');
+}
+
 test('typing a reflection re-renders only its field', async () => {
-  await renderOverAllTabs(`/reflection/${TODAY}`);
-  typeText('Evening reflection', 'Cal');
+  await openFocusedReflection();
+  typeText(REFLECTION_LABEL, 'Cal');
 
-  await expectRerenderOnlyIn(DayTextField, () => typeText('Evening reflection', 'Calm'));
-});
-
-test('the first keystroke of a reflection re-renders no tab', async () => {
-  await renderOverAllTabs(`/reflection/${TODAY}`);
-
-  await expectNoRerenderIn([TabsLayout], () => typeText('Evening reflection', 'C'));
-});
-
-test('an autosave re-renders no tab but Today, which shows the text', async () => {
-  await renderOverAllTabs(`/reflection/${TODAY}`);
-  typeText('Evening reflection', 'Calm');
-
-  await expectNoRerenderIn([BodyScreen, MindScreen, JournalScreen, ProgressScreen], () =>
-    advanceTime(SECOND_MS),
+  await expectRerenderOnlyIn(
+    () => findField(REFLECTION_LABEL),
+    () => typeText(REFLECTION_LABEL, 'Calm'),
   );
 });
 
-test('typing reps re-renders only the card of that exercise', async () => {
-  await renderOverAllTabs(`/session/${TODAY}`);
+test('the first keystroke after an autosave also clears "Saved"', async () => {
+  await openFocusedReflection();
+  typeText(REFLECTION_LABEL, 'Calm');
+  await advanceTime(SECOND_MS);
 
-  await expectRerenderOnlyIn(ItemView, () => typeText('Set 1, Reps', '11'));
+  await expectRerenderOnlyIn(
+    () => [...findField(REFLECTION_LABEL), ...findAll(AutosaveIndicator)],
+    () => typeText(REFLECTION_LABEL, 'Calm.'),
+  );
 });
 
-test('typing a meal re-renders only its sheet', async () => {
-  await renderOverAllTabs(`/meals/${TODAY}`);
-  await pressControl('Add meal');
+test('an autosave re-renders only "Saved" and the row on Today that shows the text', async () => {
+  await openFocusedReflection();
+  typeText(REFLECTION_LABEL, 'Calm');
 
-  await expectRerenderOnlyIn(MealSheet, () => typeText('What you ate', 'Oats'));
+  await expectRerenderOnlyIn(
+    () => findAll(AutosaveIndicator, ReflectionRow),
+    () => advanceTime(SECOND_MS),
+  );
+});
+
+test('typing reps re-renders only that set and the later ones, which it prefills', async () => {
+  await renderOverAllTabs(`/session/${TODAY}`);
+
+  await expectRerenderOnlyIn(
+    () => findAll(PendingSetRow).slice(1),
+    () => typeText('Set 2, Reps', '11'),
+  );
 });
 
 test.each([
-  ['the journal', '/journal', 'Search your reflections', JournalScreen],
-  ['the readings', '/readings', 'Search the readings', AllReadingsScreen],
-  ['the exercises', `/exercises/choose?date=${TODAY}`, 'Search exercises', ExerciseBrowser],
-])('searching %s re-renders no other screen', async (_name, url, label, component) => {
+  ['a meal', `/meals/${TODAY}`, ['Add meal'], 'What you ate'],
+  ['a dose', `/meals/${TODAY}`, ['Add supplement'], 'Dose (optional)'],
+  ['a logged set', `/session/${TODAY}`, ['Log set 1', /^Edit set 1/], 'Reps'],
+  ['a reminder', '/settings', ['Add reminder'], 'Label (optional)'],
+  ['an own exercise', '/body', ['Library', 'New exercise'], 'Name'],
+  ['the erase word', '/settings', [/^Erase all data/], 'Type ERASE to confirm'],
+])('typing %s re-renders only its field', async (_name, url, controlNames, label) => {
   await renderOverAllTabs(url);
+  for (const name of controlNames) await pressControl(name, name === 'Library' ? 'tab' : 'button');
 
-  await expectRerenderOnlyIn(component, () => typeText(label, 'walk'));
+  await expectRerenderOnlyIn(
+    () => findField(label),
+    () => typeText(label, '11'),
+  );
 });
+
+test.each([
+  ['the journal', '/journal', 'Search your reflections', [JournalSearch]],
+  ['the readings', '/readings', 'Search the readings', [SearchField, ReadingResults, Header]],
+  ['the exercises', `/exercises/choose?date=${TODAY}`, 'Search exercises', [ExerciseBrowser]],
+])(
+  'searching %s re-renders only the field and the results',
+  async (_name, url, label, components) => {
+    await renderOverAllTabs(url);
+
+    await expectRerenderOnlyIn(
+      () => findAll(...components),
+      () => typeText(label, 'walk'),
+    );
+  },
+);
 
 test('a tick of the rest countdown re-renders only its bar', async () => {
   await renderOverAllTabs(`/session/${TODAY}`);
   await pressControl('Log set 1');
   await settleUi();
 
-  await expectRerenderOnlyIn(RestBar, () => advanceTime(SECOND_MS));
+  await expectRerenderOnlyIn(
+    () => findAll(RestBar),
+    () => advanceTime(SECOND_MS),
+  );
 });
 
 test('a tick of the practice timer re-renders only its dial', async () => {
@@ -131,5 +163,8 @@ test('a tick of the practice timer re-renders only its dial', async () => {
   await pressControl(/^Sit, /);
   await pressControl('Start');
 
-  await expectRerenderOnlyIn(TimerDial, () => advanceTime(SECOND_MS));
+  await expectRerenderOnlyIn(
+    () => findAll(TimerDial),
+    () => advanceTime(SECOND_MS),
+  );
 });

@@ -32,7 +32,7 @@ export function FieldGroup({ label, error, hint, children }: FieldGroupProps) {
   );
 }
 
-type FieldProps = Omit<InputProps, 'isInvalid'> & Pick<FieldGroupProps, 'error' | 'hint'>;
+export type FieldProps = Omit<InputProps, 'isInvalid'> & Pick<FieldGroupProps, 'error' | 'hint'>;
 
 export function Field({ error, hint, ...inputProps }: FieldProps) {
   return (

@@ -2,20 +2,22 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
+import type { TextDraft } from './useTextDraft';
 
 interface SearchFieldProps {
   label: string;
-  value: string;
-  onChange: (value: string) => void;
+  draft: TextDraft;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, draft }: SearchFieldProps) {
   const { t } = useTranslation();
+  const value = useStore(draft);
   return (
     <View style={styles.field}>
       <Input
@@ -23,7 +25,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         label={label}
         placeholder={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(text) => draft.setState(text)}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -35,7 +37,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       </View>
       {value !== '' && (
         <View style={styles.clearButton}>
-          <IconButton icon={X} label={t('common.clearSearch')} onPress={() => onChange('')} />
+          <IconButton icon={X} label={t('common.clearSearch')} onPress={() => draft.setState('')} />
         </View>
       )}
     </View>

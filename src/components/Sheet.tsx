@@ -19,8 +19,8 @@ interface SheetProps {
   title: string;
   /** Stays visible above the keyboard while the content scrolls. */
   footer?: ReactNode;
-  /** Makes the sheet ask before the user dismisses it. */
-  hasUnsavedInput?: boolean;
+  /** Called when the user dismisses the sheet, which then asks first. */
+  hasUnsavedInput?: () => boolean;
   /** Keeps the sheet open during work that must not be interrupted. */
   isLocked?: boolean;
   children: ReactNode;
@@ -31,7 +31,7 @@ export function Sheet({
   sheet,
   title,
   footer,
-  hasUnsavedInput = false,
+  hasUnsavedInput,
   isLocked = false,
   children,
 }: SheetProps) {
@@ -43,8 +43,9 @@ export function Sheet({
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
 
   function confirmDismissal(): boolean {
-    setIsAskingToDiscard(hasUnsavedInput);
-    return !hasUnsavedInput && !isLocked;
+    const mustAsk = hasUnsavedInput?.() ?? false;
+    setIsAskingToDiscard(mustAsk);
+    return !mustAsk && !isLocked;
   }
 
   function requestClose() {

@@ -1,9 +1,4 @@
-import {
-  EMPTY_EXERCISE_FILTER,
-  type ExerciseFilter,
-  indexExercises,
-  searchExercises,
-} from './exerciseSearch';
+import { type ExerciseFilter, indexExercises, searchExercises } from './exerciseSearch';
 import { listBundledExercises } from '../content/exercises';
 
 const index = indexExercises(listBundledExercises(), 'en', ({ muscleGroup, equipment }) => [
@@ -12,7 +7,9 @@ const index = indexExercises(listBundledExercises(), 'en', ({ muscleGroup, equip
 ]);
 
 function searchIds(filter: Partial<ExerciseFilter>): string[] {
-  return searchExercises(index, { ...EMPTY_EXERCISE_FILTER, ...filter }).map(({ id }) => id);
+  return searchExercises(index, { query: '', muscleGroup: null, equipment: null, ...filter }).map(
+    ({ id }) => id,
+  );
 }
 
 test.each(['ROMANIAN', 'rumänisches', 'rumanisches', 'kreuzheben rumaenisch'])(

@@ -9,12 +9,6 @@ export interface ExerciseFilter {
   equipment: Equipment | null;
 }
 
-export const EMPTY_EXERCISE_FILTER: ExerciseFilter = {
-  query: '',
-  muscleGroup: null,
-  equipment: null,
-};
-
 export interface ExerciseIndexEntry {
   exercise: Exercise;
   searchText: string;

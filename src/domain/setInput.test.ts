@@ -5,8 +5,9 @@ import { LANGUAGES } from './language';
 import type { SetLog } from './sessions';
 import {
   formatSetInput,
-  listSetRows,
+  getPendingInput,
   parseSetInput,
+  type PrefillSources,
   type SetDrafts,
   type SetInput,
 } from './setInput';
@@ -71,7 +72,7 @@ describe('parseSetInput', () => {
   });
 });
 
-describe('listSetRows', () => {
+describe('getPendingInput', () => {
   const lastTimeSets = [buildLoggedSet({ loadKg: 60, reps: 7 })];
 
   function listInputs(sources: {
@@ -79,15 +80,15 @@ describe('listSetRows', () => {
     lastTimeSets?: SetLog[];
     drafts?: SetDrafts;
   }) {
-    const { setLogs = [], ...overrides } = sources;
-    return listSetRows({
-      item: { target: buildTarget(), setLogs },
-      lastTimeSets: [],
-      drafts: {},
+    const prefillSources: PrefillSources = {
+      item: { target: buildTarget(), setLogs: sources.setLogs ?? [] },
+      lastTimeSets: sources.lastTimeSets ?? [],
       exercise: convertCustomExercise(buildCustomExercise()),
       language: 'en',
-      ...overrides,
-    }).map(({ input }) => `${input.load}x${input.reps}`);
+    };
+    return [1, 2, 3]
+      .map((setNo) => getPendingInput(prefillSources, sources.drafts ?? {}, setNo))
+      .map(({ load, reps }) => `${load}x${reps}`);
   }
 
   test('prefills from the target without history', () => {
@@ -106,22 +107,21 @@ describe('listSetRows', () => {
   ])(
     'with a target of 30-40 s, %s after %i s prefills %s s',
     (movementPattern, durationSeconds, expectedSeconds) => {
-      const [row] = listSetRows({
+      const sources: PrefillSources = {
         item: { target: buildTarget({ reps: '30-40' }), setLogs: [] },
         lastTimeSets: [buildLoggedSet({ durationSeconds })],
-        drafts: {},
         exercise: convertCustomExercise(
           buildCustomExercise({ movementPattern, measurementType: 'duration' }),
         ),
         language: 'en',
-      });
-      expect(row?.input.seconds).toBe(expectedSeconds);
+      };
+      expect(getPendingInput(sources, {}, 1).seconds).toBe(expectedSeconds);
     },
   );
 
   test('prefers the previous set to last time', () => {
     const setLogs = [buildLoggedSet({ loadKg: 62.5 })];
-    expect(listInputs({ lastTimeSets, setLogs })).toEqual(['62.5x8', '62.5x8', '62.5x8']);
+    expect(listInputs({ lastTimeSets, setLogs }).slice(1)).toEqual(['62.5x8', '62.5x8']);
   });
 
   test('prefills only the untouched field of a row', () => {

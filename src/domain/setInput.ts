@@ -71,19 +71,25 @@ export interface SetRow {
   /** Undefined until the set is logged. */
   setLog: SetLog | undefined;
   lastTimeSet: SetLog | undefined;
-  input: SetInput;
 }
 
-interface SetRowSources {
+export function listSetRows(item: SessionItem, lastTimeSets: readonly SetLog[]): SetRow[] {
+  return Array.from({ length: item.target.sets }, (_row, index) => ({
+    setNo: index + 1,
+    setLog: item.setLogs.find(({ setNo }) => setNo === index + 1),
+    lastTimeSet: lastTimeSets[index],
+  }));
+}
+
+export interface PrefillSources {
   item: SessionItem;
   lastTimeSets: readonly SetLog[];
-  drafts: SetDrafts;
   exercise: Exercise;
   language: Language;
 }
 
 /** The duration of conditioning and mobility work is prescribed, so it stays within the target. */
-function getFirstPrefill({ item, lastTimeSets, exercise }: SetRowSources): SetValues {
+function getFirstPrefill({ item, lastTimeSets, exercise }: PrefillSources): SetValues {
   const { min, max } = parseRepRange(item.target.reps);
   const [lastTimeSet] = lastTimeSets;
   if (exercise.measurementType === 'reps') {
@@ -95,20 +101,23 @@ function getFirstPrefill({ item, lastTimeSets, exercise }: SetRowSources): SetVa
   return { reps: 0, loadKg: lastTimeSet?.loadKg ?? null, durationSeconds };
 }
 
-/** Prefills each untouched field from the previous set, else last time, else the target. */
-export function listSetRows(sources: SetRowSources): SetRow[] {
-  const { item, lastTimeSets, drafts, exercise, language } = sources;
+/** Each untouched field is prefilled from the previous set, else last time, else the target. */
+export function getPendingInput(
+  sources: PrefillSources,
+  drafts: SetDrafts,
+  setNo: number,
+): SetInput {
+  const { item, exercise, language } = sources;
   const fields = getSetFields(exercise);
-  const rows: SetRow[] = [];
   let prefill = getFirstPrefill(sources);
+  const buildInput = (draftNo: number) => ({
+    ...formatSetInput(prefill, fields, language),
+    ...drafts[draftNo],
+  });
 
-  for (let setNo = 1; setNo <= item.target.sets; setNo++) {
-    const setLog = item.setLogs.find((candidate) => candidate.setNo === setNo);
-    const input = setLog
-      ? formatSetInput(setLog, fields, language)
-      : { ...formatSetInput(prefill, fields, language), ...drafts[setNo] };
-    rows.push({ setNo, setLog, lastTimeSet: lastTimeSets[setNo - 1], input });
-    prefill = parseSetInput(input, fields).values ?? prefill;
+  for (let earlierNo = 1; earlierNo < setNo; earlierNo++) {
+    const setLog = item.setLogs.find((candidate) => candidate.setNo === earlierNo);
+    prefill = setLog ?? parseSetInput(buildInput(earlierNo), fields).values ?? prefill;
   }
-  return rows;
+  return buildInput(setNo);
 }

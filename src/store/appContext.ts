@@ -6,6 +6,7 @@ import { RecordStore } from './recordStore';
 import { createTaskQueue, type Enqueue } from './scheduling';
 import type { IsoDate, Timestamp } from '../domain/dates';
 import { INITIAL_RING_STATE, type RingState } from '../domain/ring';
+import type { SetDrafts } from '../domain/setInput';
 import { createI18n } from '../i18n/createI18n';
 import type { NotificationPermission } from '../services/notifier';
 import type { Services } from '../services/services';
@@ -23,6 +24,9 @@ export interface RestCountdown {
   endsAt: Timestamp;
 }
 
+/** Typed sets by date and exercise. They outlive the Session screen, and are not stored. */
+export type SetDraftState = Readonly<Record<string, SetDrafts>>;
+
 /** The stores and services of one running app. Actions take it as their first parameter. */
 export interface AppContext {
   services: Services;
@@ -31,6 +35,7 @@ export interface AppContext {
   clock: StoreApi<ClockState>;
   toast: StoreApi<Toast | null>;
   restCountdown: StoreApi<RestCountdown | null>;
+  setDrafts: StoreApi<SetDraftState>;
   notificationPermission: StoreApi<NotificationPermission>;
   ring: StoreApi<RingState>;
   /** Serializes actions that make several dependent writes or Notifier calls. Not re-entrant. */
@@ -45,6 +50,7 @@ export function createAppContext(services: Services): AppContext {
     clock: createClockStore(services.appLifecycle),
     toast: createStore<Toast | null>(() => null),
     restCountdown: createStore<RestCountdown | null>(() => null),
+    setDrafts: createStore(() => ({})),
     notificationPermission: createStore<NotificationPermission>(() => 'undetermined'),
     ring: createStore(() => INITIAL_RING_STATE),
     runExclusive: createTaskQueue(),

@@ -59,6 +59,7 @@ function replaceRecords(
   return app.runExclusive(async () => {
     await app.records.replaceAll(records, onProgress);
     app.restCountdown.setState(null, true);
+    app.setDrafts.setState({}, true);
     dismissToast(app);
     await app.services.notifier.cancelNotification(TIMER_NOTIFICATION_ID).catch(ignoreError);
   });

@@ -16,12 +16,15 @@ interface DraftState {
   /** The value of `text` at the last successful write. */
   writtenText: DayText;
   lastWrite: 'none' | 'saved' | 'failed';
+  isFocused: boolean;
 }
 
 /** The text of one open editor. It is a store, so a keystroke re-renders only its own field. */
 export interface DayTextDraft {
   state: StoreApi<DraftState>;
   setField: (field: keyof DayText, value: string) => void;
+  /** Losing the focus saves. */
+  setFocused: (isFocused: boolean) => void;
   clearText: () => void;
   /** Saves without waiting for the delay. Resolves to whether all of the text is stored. */
   saveNow: () => Promise<boolean>;
@@ -47,6 +50,11 @@ export function selectDraftStatus({ text, writtenText, lastWrite }: DraftState):
   return lastWrite === 'saved' ? 'saved' : 'unchanged';
 }
 
+/** True throughout the typing, because each change of a leave guard re-renders the navigator. */
+export function selectMayLoseText(state: DraftState): boolean {
+  return state.isFocused || !['unchanged', 'saved'].includes(selectDraftStatus(state));
+}
+
 /** The month of `date` must have loaded, because the stored text is read only once. */
 export function createDayTextDraft(app: AppContext, date: IsoDate): DayTextDraft {
   const [entry] = selectDayRecords(app.records.state.getState(), 'dayEntry', date);
@@ -55,6 +63,7 @@ export function createDayTextDraft(app: AppContext, date: IsoDate): DayTextDraft
     text: storedText,
     writtenText: storedText,
     lastWrite: 'none',
+    isFocused: false,
   }));
 
   async function saveNow(): Promise<boolean> {
@@ -91,6 +100,10 @@ export function createDayTextDraft(app: AppContext, date: IsoDate): DayTextDraft
     state,
     setField: (field, value) =>
       state.setState(({ text }) => ({ text: { ...text, [field]: value } })),
+    setFocused(isFocused) {
+      state.setState({ isFocused });
+      if (!isFocused) void saveNow();
+    },
     clearText() {
       state.setState({ text: { ...EMPTY_TEXT } });
       void saveNow();

@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { BackupButton } from './BackupButton';
 import { OmissionNotice } from './OmissionNotice';
 import { useLastBackupLabel } from './useLastBackupLabel';
 import { useProgressTask } from './useProgressTask';
 import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
+import { DraftField } from '../../components/DraftField';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
+import { useTextDraft } from '../../components/useTextDraft';
 import { ERASE_WORDS, isEraseWord } from '../../domain/erase';
 import { useApp } from '../../hooks/useApp';
 import { useSave } from '../../hooks/useSave';
@@ -27,10 +29,10 @@ export function EraseSheet({ onClose }: { onClose: () => void }) {
   const backupTask = useProgressTask();
   const lastBackupLabel = useLastBackupLabel();
   const word = ERASE_WORDS[useFormatter().language];
-  const [typedText, setTypedText] = useState('');
+  const wordDraft = useTextDraft();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [wasShared, setWasShared] = useState(false);
-  const isConfirmed = isEraseWord(typedText);
+  const isConfirmed = useStore(wordDraft, isEraseWord);
   const isBackingUp = backupTask.percent !== null;
 
   function submitErase() {
@@ -67,14 +69,15 @@ export function EraseSheet({ onClose }: { onClose: () => void }) {
           {wasShared ? t('backup.erase.checkFile') : lastBackupLabel}
         </Text>
       </View>
-      <Field
+      <DraftField
         label={t('backup.erase.wordLabel', { word })}
-        value={typedText}
-        onChangeText={setTypedText}
+        draft={wordDraft}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        error={wasSubmitted && !isConfirmed ? t('backup.erase.wrongWord', { word }) : null}
+        getError={() =>
+          wasSubmitted && !isConfirmed ? t('backup.erase.wrongWord', { word }) : null
+        }
       />
     </Sheet>
   );

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { ChoiceField } from './ChoiceField';
 import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
+import { DraftField } from '../../components/DraftField';
 import { SaveError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSheet } from '../../components/useSheet';
+import { useTextDraft } from '../../components/useTextDraft';
 import { hasText } from '../../domain/dayEntries';
 import {
   type CustomExercise,
@@ -21,7 +22,7 @@ import {
 } from '../../domain/exercises';
 import { useApp } from '../../hooks/useApp';
 import { useCustomExercises, useExerciseDays } from '../../hooks/useExercises';
-import { useLengthError } from '../../hooks/useLengthError';
+import { useLengthCheck } from '../../hooks/useLengthCheck';
 import { useSave } from '../../hooks/useSave';
 import { saveCustomExercise } from '../../store/exercises';
 
@@ -38,21 +39,25 @@ export function CustomExerciseSheet({ exercise, onSaved, onClose }: CustomExerci
   const app = useApp();
   const save = useSave();
   const sheet = useSheet(onClose);
-  const [draft, setDraft] = useState(exercise);
+  const [choices, setChoices] = useState(exercise);
+  const nameDraft = useTextDraft(exercise.name);
+  const notesDraft = useTextDraft(exercise.notes);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   // Captured on opening, so that the title does not change while the sheet slides out.
   const [isStored] = useState(useCustomExercises().some(({ id }) => id === exercise.id));
   const hasHistory = useExerciseDays(exercise.id).length > 0;
-  const nameLengthError = useLengthError(draft.name, MAX_EXERCISE_NAME_LENGTH);
-  const notesError = useLengthError(draft.notes, MAX_EXERCISE_NOTES_LENGTH);
-  const isNameMissing = !hasText(draft.name);
+  const checkNameLength = useLengthCheck(MAX_EXERCISE_NAME_LENGTH);
+  const checkNotesLength = useLengthCheck(MAX_EXERCISE_NOTES_LENGTH);
 
-  const updateDraft = (changes: Partial<CustomExercise>) => setDraft({ ...draft, ...changes });
+  const updateChoices = (changes: Partial<CustomExercise>) =>
+    setChoices({ ...choices, ...changes });
 
   function submitExercise() {
     setWasSubmitted(true);
-    if (isNameMissing || nameLengthError || notesError) return;
-    const savedExercise = { ...draft, name: draft.name.trim(), notes: draft.notes.trim() };
+    const name = nameDraft.getState().trim();
+    const notes = notesDraft.getState().trim();
+    if (!hasText(name) || checkNameLength(name) || checkNotesLength(notes)) return;
+    const savedExercise = { ...choices, name, notes };
     save.run(
       () => saveCustomExercise(app, savedExercise),
       () => sheet.closeThen(() => onSaved?.(savedExercise)),
@@ -63,7 +68,11 @@ export function CustomExerciseSheet({ exercise, onSaved, onClose }: CustomExerci
     <Sheet
       sheet={sheet}
       title={t(isStored ? 'exercises.edit' : 'exercises.create')}
-      hasUnsavedInput={draft !== exercise}
+      hasUnsavedInput={() =>
+        choices !== exercise ||
+        nameDraft.getState() !== exercise.name ||
+        notesDraft.getState() !== exercise.notes
+      }
       footer={
         <>
           {save.hasFailed && <SaveError onRetry={submitExercise} />}
@@ -71,56 +80,56 @@ export function CustomExerciseSheet({ exercise, onSaved, onClose }: CustomExerci
         </>
       }
     >
-      <Field
+      <DraftField
         label={t('exercises.name')}
-        value={draft.name}
-        onChangeText={(name) => updateDraft({ name })}
-        error={wasSubmitted && isNameMissing ? t('exercises.missingName') : nameLengthError}
+        draft={nameDraft}
+        getError={(text) =>
+          wasSubmitted && !hasText(text) ? t('exercises.missingName') : checkNameLength(text)
+        }
       />
-      <Field
+      <DraftField
         multiline
         label={t('exercises.notes')}
         placeholder={t('exercises.notesHint')}
-        value={draft.notes}
-        onChangeText={(notes) => updateDraft({ notes })}
-        error={notesError}
+        draft={notesDraft}
+        getError={checkNotesLength}
       />
       <View>
         <ChoiceField
           label={t('exercises.muscleGroup')}
           options={MUSCLE_GROUPS}
-          value={draft.muscleGroup}
+          value={choices.muscleGroup}
           getLabel={(option) => t(`exercises.muscleGroups.${option}`)}
-          onChange={(muscleGroup) => updateDraft({ muscleGroup })}
+          onChange={(muscleGroup) => updateChoices({ muscleGroup })}
         />
         <ChoiceField
           label={t('exercises.equipment')}
           options={EQUIPMENT_TYPES}
-          value={draft.equipment}
+          value={choices.equipment}
           getLabel={(option) => t(`exercises.equipmentTypes.${option}`)}
-          onChange={(equipment) => updateDraft({ equipment })}
+          onChange={(equipment) => updateChoices({ equipment })}
         />
         <ChoiceField
           label={t('exercises.movementPattern')}
           options={MOVEMENT_PATTERNS}
-          value={draft.movementPattern}
+          value={choices.movementPattern}
           getLabel={(option) => t(`exercises.movementPatterns.${option}`)}
-          onChange={(movementPattern) => updateDraft({ movementPattern })}
+          onChange={(movementPattern) => updateChoices({ movementPattern })}
         />
         {/* Logged sets fix the unit. */}
         {!hasHistory && (
           <ChoiceField
             label={t('exercises.measurementType')}
             options={MEASUREMENT_TYPES}
-            value={draft.measurementType}
+            value={choices.measurementType}
             getLabel={(option) => t(`exercises.measurementTypes.${option}`)}
-            onChange={(measurementType) => updateDraft({ measurementType })}
+            onChange={(measurementType) => updateChoices({ measurementType })}
           />
         )}
         <SwitchRow
           title={t('exercises.perSide')}
-          isOn={draft.isPerSide}
-          onChange={(isPerSide) => updateDraft({ isPerSide })}
+          isOn={choices.isPerSide}
+          onChange={(isPerSide) => updateChoices({ isPerSide })}
         />
       </View>
     </Sheet>

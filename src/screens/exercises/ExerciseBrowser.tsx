@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { FilterSheet } from './FilterSheet';
 import { Button } from '../../components/Button';
@@ -13,6 +14,7 @@ import { SearchField } from '../../components/SearchField';
 import { SearchResultList } from '../../components/SearchResultList';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
+import { useTextDraft } from '../../components/useTextDraft';
 import { getBundledExercise } from '../../content/exercises';
 import {
   type Equipment,
@@ -21,11 +23,7 @@ import {
   MUSCLE_GROUPS,
   type MuscleGroup,
 } from '../../domain/exercises';
-import {
-  EMPTY_EXERCISE_FILTER,
-  indexExercises,
-  searchExercises,
-} from '../../domain/exerciseSearch';
+import { indexExercises, searchExercises } from '../../domain/exerciseSearch';
 import { joinDetails } from '../../i18n/formatters';
 import { useFormatter } from '../../i18n/useFormatter';
 import { addOpacity, colors, sizes, spacing } from '../../theme';
@@ -45,24 +43,29 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
   const { exercises, extraFilter, onClearFilters, onCreate, onSelect } = props;
   const { t } = useTranslation();
   const { language } = useFormatter();
-  const [filter, setFilter] = useState(EMPTY_EXERCISE_FILTER);
+  const queryDraft = useTextDraft();
+  const [muscleGroup, setMuscleGroup] = useState<MuscleGroup | null>(null);
+  const [equipment, setEquipment] = useState<Equipment | null>(null);
+  const filter = { query: useStore(queryDraft), muscleGroup, equipment };
   const [openFilter, setOpenFilter] = useState<'muscleGroup' | 'equipment' | null>(null);
   const index = useMemo(
     () =>
-      indexExercises(exercises, language, ({ muscleGroup, equipment }) => [
-        t(`exercises.muscleGroups.${muscleGroup}`),
-        t(`exercises.equipmentTypes.${equipment}`),
+      indexExercises(exercises, language, (exercise) => [
+        t(`exercises.muscleGroups.${exercise.muscleGroup}`),
+        t(`exercises.equipmentTypes.${exercise.equipment}`),
       ]),
     [exercises, language, t],
   );
   const results = searchExercises(index, filter);
   const name = filter.query.trim();
 
-  const getMuscleName = (muscleGroup: MuscleGroup) => t(`exercises.muscleGroups.${muscleGroup}`);
-  const getEquipmentName = (equipment: Equipment) => t(`exercises.equipmentTypes.${equipment}`);
+  const getMuscleName = (group: MuscleGroup) => t(`exercises.muscleGroups.${group}`);
+  const getEquipmentName = (type: Equipment) => t(`exercises.equipmentTypes.${type}`);
 
   function clearFilters() {
-    setFilter(EMPTY_EXERCISE_FILTER);
+    queryDraft.setState('');
+    setMuscleGroup(null);
+    setEquipment(null);
     onClearFilters?.();
   }
 
@@ -94,16 +97,14 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
       <ChipWrap>
         <Chip
           icon={ChevronDown}
-          label={
-            filter.muscleGroup ? getMuscleName(filter.muscleGroup) : t('exercises.muscleGroup')
-          }
-          isSelected={filter.muscleGroup !== null}
+          label={muscleGroup ? getMuscleName(muscleGroup) : t('exercises.muscleGroup')}
+          isSelected={muscleGroup !== null}
           onPress={() => setOpenFilter('muscleGroup')}
         />
         <Chip
           icon={ChevronDown}
-          label={filter.equipment ? getEquipmentName(filter.equipment) : t('exercises.equipment')}
-          isSelected={filter.equipment !== null}
+          label={equipment ? getEquipmentName(equipment) : t('exercises.equipment')}
+          isSelected={equipment !== null}
           onPress={() => setOpenFilter('equipment')}
         />
         {extraFilter}
@@ -119,11 +120,7 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
   return (
     <>
       <View style={styles.search}>
-        <SearchField
-          label={t('exercises.search')}
-          value={filter.query}
-          onChange={(query) => setFilter({ ...filter, query })}
-        />
+        <SearchField label={t('exercises.search')} draft={queryDraft} />
       </View>
       <SearchResultList
         searchKey={JSON.stringify([filter, exercises.length])}
@@ -151,11 +148,11 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
         <FilterSheet
           title={t('exercises.muscleGroup')}
           options={MUSCLE_GROUPS.filter((group) =>
-            exercises.some(({ muscleGroup }) => muscleGroup === group),
+            exercises.some((exercise) => exercise.muscleGroup === group),
           )}
-          value={filter.muscleGroup}
+          value={muscleGroup}
           getLabel={getMuscleName}
-          onChange={(muscleGroup) => setFilter({ ...filter, muscleGroup })}
+          onChange={setMuscleGroup}
           onClose={() => setOpenFilter(null)}
         />
       )}
@@ -163,11 +160,11 @@ export function ExerciseBrowser(props: ExerciseBrowserProps) {
         <FilterSheet
           title={t('exercises.equipment')}
           options={EQUIPMENT_TYPES.filter((type) =>
-            exercises.some(({ equipment }) => equipment === type),
+            exercises.some((exercise) => exercise.equipment === type),
           )}
-          value={filter.equipment}
+          value={equipment}
           getLabel={getEquipmentName}
-          onChange={(equipment) => setFilter({ ...filter, equipment })}
+          onChange={setEquipment}
           onClose={() => setOpenFilter(null)}
         />
       )}

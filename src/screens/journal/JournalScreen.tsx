@@ -1,30 +1,26 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { JournalList } from './JournalList';
+import { JournalSearch } from './JournalSearch';
 import { openReflection } from './openReflection';
 import { WriteSheet } from './WriteSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { hasDayText } from '../../domain/dayEntries';
 import { useToday } from '../../hooks/useClock';
 import { useFocusedRecords } from '../../hooks/useFocusedRecords';
 import { selectIsHistoryLoaded, selectMonthlyLists } from '../../store/selectors';
-import { colors, sizes, spacing } from '../../theme';
+import { colors } from '../../theme';
 
 export function JournalScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const months = useFocusedRecords((state) => selectMonthlyLists(state, 'dayEntry'));
   const isHistoryLoaded = useFocusedRecords(selectIsHistoryLoaded);
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const clearQuery = useCallback(() => setQuery(''), []);
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const isEmpty = isHistoryLoaded && !months.some((month) => month.some(hasDayText));
 
@@ -53,22 +49,8 @@ export function JournalScreen() {
           action={{ label: t('journal.writeToday'), onPress: () => openReflection(today) }}
         />
       ) : (
-        <>
-          <View style={styles.search}>
-            <SearchField label={t('journal.search')} value={query} onChange={setQuery} />
-          </View>
-          <JournalList
-            months={months}
-            isHistoryLoaded={isHistoryLoaded}
-            query={deferredQuery}
-            onClearQuery={clearQuery}
-          />
-        </>
+        <JournalSearch months={months} isHistoryLoaded={isHistoryLoaded} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
-});

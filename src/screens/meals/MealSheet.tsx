@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RecentMeals } from './RecentMeals';
 import { ChipGroup } from '../../components/ChipGroup';
-import { Field } from '../../components/Field';
+import { DraftField } from '../../components/DraftField';
 import { FormFooter } from '../../components/FormFooter';
 import { TimeField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { useSheet } from '../../components/useSheet';
+import { useTextDraft } from '../../components/useTextDraft';
 import type { ClockTime } from '../../domain/dates';
 import { hasText } from '../../domain/dayEntries';
 import {
@@ -20,7 +21,7 @@ import {
 } from '../../domain/meals';
 import { useApp } from '../../hooks/useApp';
 import { useToday } from '../../hooks/useClock';
-import { useLengthError } from '../../hooks/useLengthError';
+import { useLengthCheck } from '../../hooks/useLengthCheck';
 import { useSave } from '../../hooks/useSave';
 import { saveMeal } from '../../store/meals';
 
@@ -37,44 +38,43 @@ export function MealSheet({ meal, onDelete, onClose }: MealSheetProps) {
   const save = useSave();
   const sheet = useSheet(onClose);
   const isPastDay = meal.date < useToday();
-  const [description, setDescription] = useState(meal.description);
-  const [dose, setDose] = useState(meal.dose ?? '');
+  const descriptionDraft = useTextDraft(meal.description);
+  const doseDraft = useTextDraft(meal.dose ?? '');
   const [chosenTime, setChosenTime] = useState<ClockTime | null>(null);
   const [chosenType, setChosenType] = useState(meal.mealType);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const descriptionLengthError = useLengthError(description, MAX_DESCRIPTION_LENGTH);
-  const doseError = useLengthError(dose, MAX_DOSE_LENGTH);
+  const checkDescriptionLength = useLengthCheck(MAX_DESCRIPTION_LENGTH);
+  const checkDoseLength = useLengthCheck(MAX_DOSE_LENGTH);
 
   const { kind } = meal;
   const isNew = meal.description === '';
   const usualTime = isNew && isPastDay && chosenType ? USUAL_MEAL_TIMES[chosenType] : null;
   const time = chosenTime ?? usualTime ?? meal.time;
   const mealType = kind === 'meal' ? (chosenType ?? suggestMealType(time)) : null;
-  const isDescriptionMissing = !hasText(description);
 
   function submitMeal() {
     setWasSubmitted(true);
-    if (isDescriptionMissing || descriptionLengthError || doseError) return;
-    const savedMeal = {
-      ...meal,
-      time,
-      mealType,
-      description: description.trim(),
-      dose: dose.trim() || null,
-    };
+    const description = descriptionDraft.getState().trim();
+    const dose = doseDraft.getState().trim();
+    if (!hasText(description) || checkDescriptionLength(description) || checkDoseLength(dose))
+      return;
+    const savedMeal = { ...meal, time, mealType, description, dose: dose || null };
     save.run(() => saveMeal(app, savedMeal), sheet.close);
   }
 
   function fillForm(recentMeal: MealLog) {
-    setDescription(recentMeal.description);
-    setDose(recentMeal.dose ?? '');
+    descriptionDraft.setState(recentMeal.description);
+    doseDraft.setState(recentMeal.dose ?? '');
   }
 
   return (
     <Sheet
       sheet={sheet}
       title={t(`meals.${kind}.${isNew ? 'add' : 'edit'}`)}
-      hasUnsavedInput={description !== meal.description || dose !== (meal.dose ?? '')}
+      hasUnsavedInput={() =>
+        descriptionDraft.getState() !== meal.description ||
+        doseDraft.getState() !== (meal.dose ?? '')
+      }
       footer={
         <FormFooter
           hasSaveFailed={save.hasFailed}
@@ -92,24 +92,22 @@ export function MealSheet({ meal, onDelete, onClose }: MealSheetProps) {
           onChange={setChosenType}
         />
       )}
-      <Field
+      <DraftField
         label={t(`meals.${kind}.description`)}
-        value={description}
-        onChangeText={setDescription}
+        draft={descriptionDraft}
         multiline={kind === 'meal'}
-        error={
-          wasSubmitted && isDescriptionMissing
+        getError={(text) =>
+          wasSubmitted && !hasText(text)
             ? t(`meals.${kind}.missingDescription`)
-            : descriptionLengthError
+            : checkDescriptionLength(text)
         }
       />
       {kind === 'supplement' && (
-        <Field
+        <DraftField
           label={t('meals.dose')}
-          value={dose}
-          onChangeText={setDose}
+          draft={doseDraft}
           autoCapitalize="none"
-          error={doseError}
+          getError={checkDoseLength}
         />
       )}
       {isNew && <RecentMeals kind={kind} onSelect={fillForm} />}

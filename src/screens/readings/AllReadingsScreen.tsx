@@ -1,96 +1,64 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ReadingRow } from './ReadingRow';
-import { useReadingSearch } from './useReadingSearch';
+import { ReadingResults } from './ReadingResults';
+import { type ReadingFilter, useMatchingReadings } from './useMatchingReadings';
 import { Chip } from '../../components/Chip';
 import { ChipScroller } from '../../components/ChipGroup';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { SearchResultList } from '../../components/SearchResultList';
-import { type Author, AUTHORS, getAuthor } from '../../domain/readings';
-import { useRecords } from '../../hooks/useRecords';
+import { useTextDraft } from '../../components/useTextDraft';
+import { type Author, AUTHORS } from '../../domain/readings';
 import { sizes, spacing } from '../../theme';
 
-interface Filter {
-  query: string;
-  author: Author | null;
-  isBookmarksOnly: boolean;
+function ReadingsHeader({ filter }: { filter: ReadingFilter }) {
+  const { t } = useTranslation();
+  const count = useMatchingReadings(filter).readings.length;
+  return (
+    <Header hasBackButton eyebrow={t('readings.count', { count })} title={t('readings.all')} />
+  );
 }
-
-const NO_FILTER: Filter = { query: '', author: null, isBookmarksOnly: false };
 
 export function AllReadingsScreen() {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(NO_FILTER);
-  const bookmarkedIds = useRecords(({ undated }) =>
-    undated.bookmark.map(({ readingId }) => readingId),
-  );
-  const readings = useReadingSearch(filter.query).filter(
-    (reading) =>
-      (!filter.author || getAuthor(reading) === filter.author) &&
-      (!filter.isBookmarksOnly || bookmarkedIds.includes(reading.id)),
-  );
-  const hasNoBookmarks = filter.isBookmarksOnly && bookmarkedIds.length === 0;
+  const queryDraft = useTextDraft();
+  const [author, setAuthor] = useState<Author | null>(null);
+  const [isBookmarksOnly, setIsBookmarksOnly] = useState(false);
+  const filter = { queryDraft, author, isBookmarksOnly };
+
+  function clearFilter() {
+    queryDraft.setState('');
+    setAuthor(null);
+    setIsBookmarksOnly(false);
+  }
 
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <Header
-          hasBackButton
-          eyebrow={t('readings.count', { count: readings.length })}
-          title={t('readings.all')}
-        />
-      }
-    >
+    <Screen isScrollable={false} header={<ReadingsHeader filter={filter} />}>
       <View style={styles.filters}>
-        <SearchField
-          label={t('readings.search')}
-          value={filter.query}
-          onChange={(query) => setFilter({ ...filter, query })}
-        />
+        <SearchField label={t('readings.search')} draft={queryDraft} />
         <ChipScroller>
           <Chip
             role="checkbox"
             icon={Bookmark}
             label={t('readings.bookmarks')}
-            isSelected={filter.isBookmarksOnly}
-            onPress={() => setFilter({ ...filter, isBookmarksOnly: !filter.isBookmarksOnly })}
+            isSelected={isBookmarksOnly}
+            onPress={() => setIsBookmarksOnly(!isBookmarksOnly)}
           />
-          {AUTHORS.map((author) => (
+          {AUTHORS.map((option) => (
             <Chip
-              key={author}
+              key={option}
               role="checkbox"
-              label={t(`readings.authors.${author}`)}
-              isSelected={author === filter.author}
-              onPress={() =>
-                setFilter({ ...filter, author: author === filter.author ? null : author })
-              }
+              label={t(`readings.authors.${option}`)}
+              isSelected={option === author}
+              onPress={() => setAuthor(option === author ? null : option)}
             />
           ))}
         </ChipScroller>
       </View>
-      <SearchResultList
-        searchKey={JSON.stringify(filter)}
-        data={readings}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => (
-          <ReadingRow reading={item} isBookmarked={bookmarkedIds.includes(item.id)} />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon={hasNoBookmarks ? Bookmark : SearchX}
-            message={t(hasNoBookmarks ? 'readings.noBookmarks' : 'readings.noResults')}
-            action={{ label: t('readings.showAll'), onPress: () => setFilter(NO_FILTER) }}
-          />
-        }
-      />
+      <ReadingResults filter={filter} onClearFilter={clearFilter} />
     </Screen>
   );
 }

@@ -32,7 +32,8 @@ export function DayTextField({ draft, field, minHeight, ...fieldProps }: DayText
       {...fieldProps}
       value={value}
       onChangeText={(newValue) => draft.setField(field, newValue)}
-      onBlur={() => void draft.saveNow()}
+      onFocus={() => draft.setFocused(true)}
+      onBlur={() => draft.setFocused(false)}
       multiline
       // The field grows and the screen scrolls, which keeps the caret above the keyboard.
       scrollEnabled={false}

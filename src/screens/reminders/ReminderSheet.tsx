@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { formatWeekdays } from './formatWeekdays';
 import { WeekdayPicker } from './WeekdayPicker';
-import { Field, FieldGroup } from '../../components/Field';
+import { DraftField } from '../../components/DraftField';
+import { FieldGroup } from '../../components/Field';
 import { FormFooter } from '../../components/FormFooter';
 import { InlineError } from '../../components/InlineError';
 import { TimeField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { useSheet } from '../../components/useSheet';
+import { useTextDraft } from '../../components/useTextDraft';
 import { MAX_LABEL_LENGTH, type Reminder, validateReminder } from '../../domain/reminders';
 import { useApp } from '../../hooks/useApp';
-import { useLengthError } from '../../hooks/useLengthError';
+import { useLengthCheck } from '../../hooks/useLengthCheck';
 import { useRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -34,14 +37,15 @@ export function ReminderSheet({ reminder, onClose }: ReminderSheetProps) {
   const [isNew] = useState(!reminders.some(({ id }) => id === reminder.id));
   const [time, setTime] = useState(reminder.time);
   const [weekdays, setWeekdays] = useState(reminder.weekdays);
-  const [label, setLabel] = useState(reminder.label);
-  const labelError = useLengthError(label, MAX_LABEL_LENGTH);
+  const labelDraft = useTextDraft(reminder.label);
+  const checkLabelLength = useLengthCheck(MAX_LABEL_LENGTH);
 
-  const editedReminder = { ...reminder, time, weekdays, label: label.trim() };
-  const error = validateReminder(editedReminder, reminders);
+  const buildReminder = (label: string) => ({ ...reminder, time, weekdays, label: label.trim() });
+  const error = useStore(labelDraft, (label) => validateReminder(buildReminder(label), reminders));
 
   function submitReminder() {
-    if (!error) save.run(() => saveReminder(app, editedReminder), sheet.close);
+    if (!error)
+      save.run(() => saveReminder(app, buildReminder(labelDraft.getState())), sheet.close);
   }
 
   function deleteWithUndo() {
@@ -64,7 +68,7 @@ export function ReminderSheet({ reminder, onClose }: ReminderSheetProps) {
     <Sheet
       sheet={sheet}
       title={t(isNew ? 'reminders.add' : 'reminders.edit')}
-      hasUnsavedInput={label !== reminder.label}
+      hasUnsavedInput={() => labelDraft.getState() !== reminder.label}
       footer={footer}
     >
       <TimeField label={t('common.time')} value={time} onChange={setTime} />
@@ -76,13 +80,12 @@ export function ReminderSheet({ reminder, onClose }: ReminderSheetProps) {
       >
         <WeekdayPicker value={weekdays} onChange={setWeekdays} />
       </FieldGroup>
-      <Field
+      <DraftField
         label={t('reminders.label')}
         placeholder={t('notifications.defaultLabel')}
-        value={label}
-        onChangeText={setLabel}
+        draft={labelDraft}
         returnKeyType="done"
-        error={labelError}
+        getError={checkLabelLength}
       />
     </Sheet>
   );

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +16,7 @@ import { TextButton } from '../../components/TextButton';
 import type { IsoDate } from '../../domain/dates';
 import { resizeTarget, type SessionItem } from '../../domain/sessionItems';
 import type { SetLog } from '../../domain/sessions';
-import { getSetFields, listSetRows, type SetDrafts } from '../../domain/setInput';
+import { getSetFields, listSetRows } from '../../domain/setInput';
 import { useApp } from '../../hooks/useApp';
 import { useExerciseLookup, useLastTimeSets } from '../../hooks/useExercises';
 import { useTrainingText } from '../../hooks/useTrainingText';
@@ -38,7 +37,7 @@ interface ItemViewProps {
   onSwap: () => void;
 }
 
-/** A card with the set table while active, otherwise a row. Typed text outlives the switch. */
+/** A card with the set table while active, otherwise a row. */
 export function ItemView(props: ItemViewProps) {
   const { date, item, isActive, onActivate, onLogSet, onEditSet, onSwap } = props;
   const { target } = item;
@@ -48,7 +47,6 @@ export function ItemView(props: ItemViewProps) {
   const app = useApp();
   const exercise = useExerciseLookup()(target.exerciseId);
   const lastTimeSets = useLastTimeSets(exercise.id, date);
-  const [drafts, setDrafts] = useState<SetDrafts>({});
   const name = exercise.name[language];
 
   if (!isActive) {
@@ -56,7 +54,7 @@ export function ItemView(props: ItemViewProps) {
   }
 
   const fields = getSetFields(exercise);
-  const rows = listSetRows({ item, lastTimeSets, drafts, exercise, language });
+  const rows = listSetRows(item, lastTimeSets);
   const hasDumbbellLoad = exercise.equipment === 'dumbbell' && fields.includes('load');
   const nextRow = rows.find(({ setLog }) => !setLog);
 
@@ -98,11 +96,9 @@ export function ItemView(props: ItemViewProps) {
           <PendingSetRow
             key={row.setNo}
             row={row}
-            fields={fields}
+            date={date}
+            sources={{ item, lastTimeSets, exercise, language }}
             isNext={row === nextRow}
-            onChange={(changes) =>
-              setDrafts({ ...drafts, [row.setNo]: { ...drafts[row.setNo], ...changes } })
-            }
             onLog={(values) => {
               onLogSet();
               return logSet(app, date, target, row.setNo, values);

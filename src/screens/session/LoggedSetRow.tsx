@@ -6,9 +6,10 @@ import { Text } from '../../components/Text';
 import { Tick } from '../../components/Tick';
 import { Touchable } from '../../components/Touchable';
 import type { SetLog } from '../../domain/sessions';
-import type { SetFields, SetRow } from '../../domain/setInput';
+import { formatSetInput, type SetFields, type SetRow } from '../../domain/setInput';
 import { useTrainingText } from '../../hooks/useTrainingText';
 import { joinLabel } from '../../i18n/formatters';
+import { useFormatter } from '../../i18n/useFormatter';
 import { colors } from '../../theme';
 
 interface LoggedSetRowProps {
@@ -21,6 +22,7 @@ interface LoggedSetRowProps {
 export function LoggedSetRow({ row, setLog, fields, onEdit }: LoggedSetRowProps) {
   const { t } = useTranslation();
   const { formatSet } = useTrainingText();
+  const input = formatSetInput(setLog, fields, useFormatter().language);
   return (
     <Touchable
       aria-label={joinLabel(t('session.editSet', { setNo: row.setNo }), formatSet(setLog))}
@@ -36,7 +38,7 @@ export function LoggedSetRow({ row, setLog, fields, onEdit }: LoggedSetRowProps)
           maxFontSizeMultiplier={MAX_FIGURE_SCALE}
           style={tableStyles[field]}
         >
-          {row.input[field] || '—'}
+          {input[field] || '—'}
         </Text>
       ))}
       <View style={tableStyles.tick}>

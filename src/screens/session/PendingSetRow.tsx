@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { MAX_FIGURE_SCALE, SetLabelCells, tableStyles } from './SetTable';
+import { usePendingSet } from './usePendingSet';
 import { getKeypadProps, useSetForm } from './useSetForm';
 import { Icon } from '../../components/Icon';
 import { InlineError, SaveError } from '../../components/InlineError';
@@ -11,15 +12,15 @@ import { Input } from '../../components/Input';
 import { ScrollToViewContext } from '../../components/scrollToView';
 import { Tick } from '../../components/Tick';
 import { Touchable } from '../../components/Touchable';
+import type { IsoDate } from '../../domain/dates';
 import {
   formatSetInput,
-  type SetFields,
-  type SetInput,
+  getSetFields,
+  type PrefillSources,
   type SetRow,
   type SetValues,
 } from '../../domain/setInput';
 import { joinLabel } from '../../i18n/formatters';
-import { useFormatter } from '../../i18n/useFormatter';
 import { colors, createGlow, radii, sizes, spacing, typography } from '../../theme';
 
 /** On Android a centred single-line input swallows a drag that should scroll the screen. */
@@ -29,21 +30,23 @@ const SCROLL_THROUGH_PROPS = Platform.select({
 
 interface PendingSetRowProps {
   row: SetRow;
-  fields: SetFields;
+  date: IsoDate;
+  sources: PrefillSources;
   /** Whether this is the first set that is not logged. */
   isNext: boolean;
-  onChange: (changes: Partial<SetInput>) => void;
   onLog: (values: SetValues) => Promise<void>;
 }
 
-export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingSetRowProps) {
+export function PendingSetRow({ row, date, sources, isNext, onLog }: PendingSetRowProps) {
   const { t } = useTranslation();
-  const { language } = useFormatter();
   const scrollToView = use(ScrollToViewContext);
   const rowRef = useRef<View>(null);
-  const { setNo, input } = row;
-  const form = useSetForm({ input, fields, write: onLog, onSaved: () => Keyboard.dismiss() });
-  const errorMessages = fields.flatMap((field) => form.getError(field) ?? []);
+  const { setNo } = row;
+  const fields = getSetFields(sources.exercise);
+  const { input, updateInput } = usePendingSet(date, sources, setNo);
+  const form = useSetForm({ fields, write: onLog, onSaved: () => Keyboard.dismiss() });
+  const errorMessages = fields.flatMap((field) => form.getError(input, field) ?? []);
+  const submitSet = () => form.submitSet(input);
 
   function revealRow() {
     if (rowRef.current) scrollToView?.(rowRef.current);
@@ -54,7 +57,7 @@ export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingS
       <View style={tableStyles.row}>
         <SetLabelCells
           row={row}
-          onCopy={(values) => onChange(formatSetInput(values, fields, language))}
+          onCopy={(values) => updateInput(formatSetInput(values, fields, sources.language))}
         />
         {fields.map((field) => (
           <Input
@@ -64,8 +67,8 @@ export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingS
             label={joinLabel(t('session.set', { setNo }), t(`session.fields.${field}`))}
             value={input[field]}
             placeholder="—"
-            onChangeText={(text) => onChange({ [field]: text })}
-            isInvalid={form.getError(field) !== null}
+            onChangeText={(text) => updateInput({ [field]: text })}
+            isInvalid={form.getError(input, field) !== null}
             maxFontSizeMultiplier={MAX_FIGURE_SCALE}
             style={[
               styles.input,
@@ -76,7 +79,7 @@ export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingS
         ))}
         <Touchable
           aria-label={t('session.logSet', { setNo })}
-          onPress={form.submitSet}
+          onPress={submitSet}
           style={tableStyles.tick}
         >
           {isNext ? (
@@ -95,7 +98,7 @@ export function PendingSetRow({ row, fields, isNext, onChange, onLog }: PendingS
       ))}
       {form.hasSaveFailed && (
         <View onLayout={revealRow} style={styles.error}>
-          <SaveError onRetry={form.submitSet} />
+          <SaveError onRetry={submitSet} />
         </View>
       )}
     </View>

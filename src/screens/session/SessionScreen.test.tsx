@@ -41,6 +41,16 @@ test('history that loads late prefills only untouched fields', async () => {
   expect(screen.getByLabelText('Set 1, Reps')).toHaveDisplayValue('11');
 });
 
+test('typed numbers are still there after leaving the session', async () => {
+  await renderApp();
+  await pressControl(/^Train/);
+  typeText('Set 1, Reps', '11');
+  await pressControl('Back');
+  await pressControl(/^Train/);
+
+  expect(screen.getByLabelText('Set 1, Reps')).toHaveDisplayValue('11');
+});
+
 test('a double tap gives one set and one haptic', async () => {
   const { services } = await renderApp({ url });
   const logButton = screen.getByRole('button', { name: 'Log set 1' });

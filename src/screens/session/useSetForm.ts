@@ -11,27 +11,28 @@ import {
 import { useSave } from '../../hooks/useSave';
 
 interface SetFormOptions {
-  input: SetInput;
   fields: SetFields;
   write: (values: SetValues) => Promise<void>;
   onSaved?: () => void;
 }
 
 /** Errors appear on the first submit, because "82," is invalid on the way to "82,5". */
-export function useSetForm({ input, fields, write, onSaved }: SetFormOptions) {
+export function useSetForm({ fields, write, onSaved }: SetFormOptions) {
   const { t } = useTranslation();
   const save = useSave();
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { values, errors } = parseSetInput(input, fields);
 
-  function submitSet() {
+  function submitSet(input: SetInput) {
     setWasSubmitted(true);
+    const { values } = parseSetInput(input, fields);
     if (values) save.run(() => write(values), onSaved);
   }
 
-  function getError(field: SetField): string | null {
+  function getError(input: SetInput, field: SetField): string | null {
+    if (!wasSubmitted) return null;
+    const { errors } = parseSetInput(input, fields);
     const error = errors.find((code) => (code === 'duration' ? 'seconds' : code) === field);
-    return wasSubmitted && error ? t(`session.errors.${error}`) : null;
+    return error ? t(`session.errors.${error}`) : null;
   }
 
   return { submitSet, getError, hasSaveFailed: save.hasFailed };

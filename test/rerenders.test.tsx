@@ -62,7 +62,7 @@ async function renderOverAllTabs(url: string) {
 }
 
 function findAll(...components: Component[]): Instance[] {
-  return components.flatMap((component) => screen.UNSAFE_getAllByType(component));
+  return components.flatMap((component) => screen.UNSAFE_root.findAllByType(component));
 }
 
 function findField(label: string): Instance[] {

@@ -12,10 +12,10 @@ export interface JournalIndex {
   /** The day of each of `entries`. */
   entryDays: readonly DayMask[];
   allDays: DayMask;
-  /** Each distinct word and a `WORD_SEPARATOR`, in one string that `indexOf` scans natively. */
+  /** The distinct words, in one string that `indexOf` scans natively. */
   vocabulary: string;
-  /** The days that use a word, by the offset in `vocabulary` at which the word ends. */
-  daysByWordEnd: ReadonlyMap<number, DayMask>;
+  /** The days that use a word, at the offset in `vocabulary` of each of its characters. */
+  daysByOffset: Int32Array;
 }
 
 function getDayMask({ date }: DayEntry): DayMask {
@@ -31,32 +31,32 @@ export function buildJournalIndex(entries: readonly DayEntry[]): JournalIndex {
     }
   }
 
-  let vocabulary = '';
-  const daysByWordEnd = new Map<number, DayMask>();
+  const vocabulary = [...daysByWord.keys()].join(WORD_SEPARATOR);
+  const daysByOffset = new Int32Array(vocabulary.length);
+  let wordStart = 0;
   for (const [word, days] of daysByWord) {
-    daysByWordEnd.set(vocabulary.length + word.length, days);
-    vocabulary += word + WORD_SEPARATOR;
+    daysByOffset.fill(days, wordStart, wordStart + word.length);
+    wordStart += word.length + WORD_SEPARATOR.length;
   }
 
   const entryDays = entries.map(getDayMask);
   const allDays = entryDays.reduce((days, day) => days | day, 0);
-  return { entries, entryDays, allDays, vocabulary, daysByWordEnd };
+  return { entries, entryDays, allDays, vocabulary, daysByOffset };
 }
 
 /** Those of `candidateDays` that have a word containing one of `spellings`. */
 function filterDays(
-  { vocabulary, daysByWordEnd }: JournalIndex,
+  { vocabulary, daysByOffset }: JournalIndex,
   candidateDays: DayMask,
   spellings: readonly string[],
 ): DayMask {
   let matchingDays = 0;
   for (const spelling of spellings) {
-    let wordEnd = -1;
+    let offset = -1;
     while (matchingDays !== candidateDays) {
-      const matchStart = vocabulary.indexOf(spelling, wordEnd + 1);
-      if (matchStart < 0) break;
-      wordEnd = vocabulary.indexOf(WORD_SEPARATOR, matchStart);
-      matchingDays |= candidateDays & (daysByWordEnd.get(wordEnd) ?? 0);
+      offset = vocabulary.indexOf(spelling, offset + 1);
+      if (offset < 0) break;
+      matchingDays |= candidateDays & (daysByOffset[offset] ?? 0);
     }
   }
   return matchingDays;

@@ -12,29 +12,22 @@ export interface ExerciseDay {
 /** One list per month, newest month first. */
 type MonthlySetLogs = readonly (readonly SetLog[])[];
 
-/** Far cheaper than `getMonthIndex`, which a month without the exercise therefore never needs. */
-const getExerciseIds = memoizeByIdentity(
-  (setLogs: readonly SetLog[]) => new Set(setLogs.map(({ exerciseId }) => exerciseId)),
+/** The sets of one month by exercise id. Calling it ahead of a screen fills its cache. */
+export const indexSetsByExercise = memoizeByIdentity((setLogs: readonly SetLog[]) =>
+  groupBy(setLogs, ({ exerciseId }) => exerciseId),
 );
 
-const getMonthIndex = memoizeByIdentity((setLogs: readonly SetLog[]) => {
-  const orderedSets = [...setLogs].sort(
+const groupIntoDays = memoizeByIdentity((exerciseSets: readonly SetLog[]): ExerciseDay[] => {
+  const orderedSets = [...exerciseSets].sort(
     (first, second) => compareText(second.date, first.date) || first.setNo - second.setNo,
   );
-  const index = new Map<string, ExerciseDay[]>();
-  for (const [exerciseId, exerciseSets] of groupBy(orderedSets, (setLog) => setLog.exerciseId)) {
-    const days = [...groupBy(exerciseSets, ({ date }) => date)];
-    index.set(
-      exerciseId,
-      days.map(([date, daySets]) => ({ date, setLogs: daySets })),
-    );
-  }
-  return index;
+  const days = groupBy(orderedSets, ({ date }) => date);
+  return Array.from(days, ([date, setLogs]) => ({ date, setLogs }));
 });
 
 function listMonthDays(setLogs: readonly SetLog[], exerciseId: string): ExerciseDay[] {
-  if (!getExerciseIds(setLogs).has(exerciseId)) return [];
-  return getMonthIndex(setLogs).get(exerciseId) ?? [];
+  const exerciseSets = indexSetsByExercise(setLogs).get(exerciseId);
+  return exerciseSets ? groupIntoDays(exerciseSets) : [];
 }
 
 /** Newest first. A day keeps its identity until its month changes. */

@@ -1,5 +1,6 @@
 import type { AppContext } from './appContext';
 import { eraseAllData, readBackup, restoreBackup, shareBackup } from './backup';
+import { updateSetDraft } from './setDrafts';
 import { getSettings } from './settings';
 import { getTimer, startTimer } from './timer';
 import { watchTimer } from './timerWatcher';
@@ -197,6 +198,15 @@ describe.each([
 
     expect(app.restCountdown.getState()).toBeNull();
     expect(app.toast.getState()?.action).toBeUndefined();
+  });
+
+  test('drops typed sets', async () => {
+    const { app } = await launchWithData();
+    updateSetDraft(app, { date: TODAY, exerciseId: 'goblet-squat', setNo: 1 }, { reps: '11' });
+
+    await replaceRecords(app);
+
+    expect(app.setDrafts.getState()).toEqual({});
   });
 
   test('forgets the ring', async () => {

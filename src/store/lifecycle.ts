@@ -4,15 +4,20 @@ import { watchReminders } from './reminders';
 import { watchRing } from './ring';
 import { watchRingSamples } from './ringSamples';
 import { ignoreError } from './scheduling';
+import { selectMonth } from './selectors';
 import { watchLanguage } from './settings';
 import { toIsoMonth } from '../domain/dates';
+import { indexSetsByExercise } from '../domain/exerciseHistory';
 
 /** Loads what Today needs. The rest of the history follows in the background. */
 export async function openRecords({ records, clock }: AppContext): Promise<void> {
   await records.open(toIsoMonth(clock.getState().today));
   if (records.state.getState().status !== 'ready') return;
   void records
-    .loadHistory()
+    // Indexing each month in its own slice spares the first Session a scan of the whole history.
+    .loadHistory((month) =>
+      indexSetsByExercise(selectMonth(records.state.getState(), month).setLog),
+    )
     .then(() => records.removeStaleKeys())
     .catch(ignoreError);
 }

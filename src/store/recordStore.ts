@@ -81,10 +81,11 @@ export class RecordStore {
   }
 
   /** Loads the pending months, newest first, one month per slice. */
-  async loadHistory(): Promise<void> {
+  async loadHistory(onMonthLoaded?: (month: IsoMonth) => void): Promise<void> {
     for (const month of this.state.getState().pendingMonths) {
       await yieldToEventLoop();
       await this.loadMonth(month);
+      onMonthLoaded?.(month);
     }
   }
 

@@ -5,7 +5,6 @@ import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { countDaysBetween } from '../../domain/dates';
 import {
   chooseMetric,
   type ExerciseDay,
@@ -46,10 +45,9 @@ export function TopSetChart({ days }: { days: readonly ExerciseDay[] }) {
   const values = points.map(({ value }) => value);
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const axisValues = min === max ? [max] : [max, min];
-  const dayCount = countDaysBetween(firstPoint.date, lastPoint.date);
+  const [startTime, endTime] = [Date.parse(firstPoint.date), Date.parse(lastPoint.date)];
   const getY = (value: number) => PLOT_HEIGHT - scaleValue(value, min, max, PLOT_HEIGHT);
-  const getX = ({ date }: TopSetPoint) =>
-    scaleValue(countDaysBetween(firstPoint.date, date), 0, dayCount, width);
+  const getX = ({ date }: TopSetPoint) => scaleValue(Date.parse(date), startTime, endTime, width);
   const markedPoints = points.length > MAX_MARKER_COUNT ? [lastPoint] : points;
 
   const title = t(`exercises.metrics.${metric}`);
@@ -92,9 +90,9 @@ export function TopSetChart({ days }: { days: readonly ExerciseDay[] }) {
               />
             ))}
           </Svg>
-          <View style={[styles.spread, dayCount === 0 && styles.centered]}>
+          <View style={[styles.spread, points.length === 1 && styles.centered]}>
             <Text {...LABEL_PROPS}>{formatDate(firstPoint.date, 'dayMonthYearShort')}</Text>
-            {dayCount > 0 && (
+            {points.length > 1 && (
               <Text {...LABEL_PROPS}>{formatDate(lastPoint.date, 'dayMonthYearShort')}</Text>
             )}
           </View>

@@ -41,6 +41,9 @@ export function useActiveItem(items: readonly SessionItem[]): ActiveItem {
   return {
     index: isPinned ? cursor.index : findIncompleteIndex(items, cursor.index),
     pinAt: (index) => setCursor({ index, isPinned: true }),
-    resumeAt: (index) => setCursor({ index, isPinned: false }),
+    resumeAt(index) {
+      // Every logged set calls this, and an equal cursor would re-render the session for nothing.
+      if (index !== cursor.index || cursor.isPinned) setCursor({ index, isPinned: false });
+    },
   };
 }

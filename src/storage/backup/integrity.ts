@@ -1,4 +1,5 @@
-import type { BackupType } from '../../domain/backup';
+import { BACKUP_TYPES, type BackupType } from '../../domain/backup';
+import { mapKeysToValues } from '../../domain/collections';
 import type { IsoDate } from '../../domain/dates';
 import type { RecordMap } from '../../domain/records';
 import { MAX_REMINDER_COUNT } from '../../domain/reminders';
@@ -43,7 +44,10 @@ const MAX_RECORD_COUNTS: Partial<Record<BackupType, number>> = {
  */
 export class IntegrityIndex {
   private readonly recordCounts = new Map<BackupType, number>();
-  private readonly uniqueValues = new Set<string>();
+  /** One set for each of a type's `UNIQUE_FIELDS`. */
+  private readonly usedValues = mapKeysToValues(BACKUP_TYPES, (type) =>
+    UNIQUE_FIELDS[type].map(() => new Set<unknown>()),
+  );
   private readonly sessionDates = new Map<string, IsoDate>();
   private readonly customExerciseIds = new Set<string>();
 
@@ -53,15 +57,13 @@ export class IntegrityIndex {
   addRecord<Type extends BackupType>(type: Type, record: RecordMap[Type]): Conflict | null {
     const recordCount = this.recordCounts.get(type) ?? 0;
     if (recordCount === MAX_RECORD_COUNTS[type]) return { cause: 'too_many', field: null };
-    const entries = UNIQUE_FIELDS[type].map((field) => ({
-      field,
-      value: `${type}.${field}=${String(record[field])}`,
-    }));
-    const duplicate = entries.find(({ value }) => this.uniqueValues.has(value));
-    if (duplicate) return { cause: 'duplicate', field: duplicate.field };
+    const uniqueFields = UNIQUE_FIELDS[type];
+    const usedValues = this.usedValues[type];
+    const field = uniqueFields.find((name, index) => usedValues[index]?.has(record[name]));
+    if (field) return { cause: 'duplicate', field };
 
     this.recordCounts.set(type, recordCount + 1);
-    for (const { value } of entries) this.uniqueValues.add(value);
+    uniqueFields.forEach((name, index) => usedValues[index]?.add(record[name]));
     this.addReferenceTarget(record);
     return null;
   }

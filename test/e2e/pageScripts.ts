@@ -7,10 +7,18 @@ export function areCanvasesSized(): boolean {
   );
 }
 
-/** False while a sheet covers `control`, or while the screen ignores taps on it. */
-export function isPressable(control: Element): boolean {
+/** False while a sheet covers or moves `control`, or while the screen ignores taps on it. */
+export async function isPressable(control: Element): Promise<boolean> {
+  const THREE_FRAMES_MS = 50;
   const sheet = [...document.querySelectorAll('[role="dialog"]')].at(-1);
-  return (!sheet || sheet.contains(control)) && getComputedStyle(control).pointerEvents !== 'none';
+  if (sheet) {
+    if (!sheet.contains(control)) return false;
+    // Playwright's own check counts real frames, but the sheet moves by the page's fake clock.
+    const { top } = control.getBoundingClientRect();
+    await new Promise((resolve) => setTimeout(resolve, THREE_FRAMES_MS));
+    if (control.getBoundingClientRect().top !== top) return false;
+  }
+  return getComputedStyle(control).pointerEvents !== 'none';
 }
 
 /** Lists the controls without a role, without a name, under 44 points or wider than the screen. */

@@ -80,6 +80,14 @@ test('a failed save keeps the text, and Retry stores it', async () => {
   ]);
 });
 
+test('going back from a focused field without a change leaves at once', async () => {
+  await renderApp({ url, records });
+  fireEvent(screen.getByLabelText(FIELD), 'focus');
+  await pressControl('Back');
+
+  expect(screen.getByRole('heading', { name: '11 January' })).toBeOnTheScreen();
+});
+
 test('going back with text that cannot be saved asks first', async () => {
   const { services } = await renderApp({ url });
   services.storage.isWriteFailing = true;

@@ -106,3 +106,7 @@ describe('the collection', () => {
     expect(cautioned.length).toBeGreaterThanOrEqual(5);
   });
 });
+
+test('listReadings returns the same objects on every call', () => {
+  expect(listReadings('en')[0]).toBe(listReadings('en')[0]);
+});

@@ -63,6 +63,11 @@ export function getReading(language: Language, id: number): Reading {
   return typesetReading(reading);
 }
 
+const readingsByLanguage: Partial<Localized<Reading[]>> = {};
+
+/** Every call returns the same objects, so values derived from them can be cached by identity. */
 export function listReadings(language: Language): Reading[] {
-  return FILE_LOADERS[language].flatMap((loadFile) => loadFile() as Reading[]).map(typesetReading);
+  return (readingsByLanguage[language] ??= FILE_LOADERS[language]
+    .flatMap((loadFile) => loadFile() as Reading[])
+    .map(typesetReading));
 }

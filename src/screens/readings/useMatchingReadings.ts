@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { TextDraft } from '../../components/useTextDraft';
@@ -22,7 +22,7 @@ const getSearchText = memoizeByIdentity(({ title, text, source }: Reading) =>
 /** The readings that pass the filter and whose title, text or source has every word of the query. */
 export function useMatchingReadings({ queryDraft, author, isBookmarksOnly }: ReadingFilter) {
   const { language } = useFormatter();
-  const query = useDeferredValue(useStore(queryDraft));
+  const query = useStore(queryDraft);
   const bookmarkedIds = useRecords(({ undated }) =>
     undated.bookmark.map(({ readingId }) => readingId),
   );

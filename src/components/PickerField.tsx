@@ -9,6 +9,7 @@ import {
   toClockTime,
   toIsoDate,
 } from '../domain/dates';
+import { joinLabel } from '../i18n/formatters';
 import { useFormatter } from '../i18n/useFormatter';
 import type { DateTimePickerProps } from '../services/dateTimePicker';
 import { useServices } from '../services/ServicesContext';
@@ -51,7 +52,7 @@ function PickerField({ label, valueText, ...pickerProps }: PickerFieldProps) {
       style={[styles.field, isOpen && { borderColor: accent }]}
     >
       <Touchable
-        aria-label={`${label}, ${valueText}`}
+        aria-label={joinLabel(label, valueText)}
         aria-expanded={isOpen}
         onPress={togglePicker}
         style={styles.button}

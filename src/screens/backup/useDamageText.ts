@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getMonthStart } from '../../domain/periods';
 import type { Damage } from '../../domain/records';
 import { joinLabel } from '../../i18n/formatters';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -11,7 +12,7 @@ export function useDamageText() {
   const { formatDate } = useFormatter();
 
   function formatMonth({ month }: Damage): string | null {
-    return month && formatDate(`${month}-01`, 'monthYear');
+    return month && formatDate(getMonthStart(month), 'monthYear');
   }
 
   function formatKind({ kind, recordCount }: Damage): string {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChoiceField } from './ChoiceField';
-import { Button } from '../../components/Button';
 import { DraftField } from '../../components/DraftField';
-import { SaveError } from '../../components/InlineError';
+import { FormFooter } from '../../components/FormFooter';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSheet } from '../../components/useSheet';
@@ -73,12 +72,7 @@ export function CustomExerciseSheet({ exercise, onSaved, onClose }: CustomExerci
         nameDraft.getState() !== exercise.name ||
         notesDraft.getState() !== exercise.notes
       }
-      footer={
-        <>
-          {save.hasFailed && <SaveError onRetry={submitExercise} />}
-          <Button label={t('common.save')} onPress={submitExercise} />
-        </>
-      }
+      footer={<FormFooter hasSaveFailed={save.hasFailed} onSave={submitExercise} />}
     >
       <DraftField
         label={t('exercises.name')}

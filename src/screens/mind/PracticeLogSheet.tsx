@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MinutesPicker } from './MinutesPicker';
 import { PracticeCatalog } from './PracticeCatalog';
-import { Button } from '../../components/Button';
-import { SaveError } from '../../components/InlineError';
+import { FormFooter } from '../../components/FormFooter';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Tick } from '../../components/Tick';
@@ -52,8 +51,7 @@ export function PracticeLogSheet({ date, onClose }: { date: IsoDate; onClose: ()
   const footer = (
     <>
       <MinutesPicker value={minutes} onChange={setMinutes} />
-      {save.hasFailed && <SaveError onRetry={saveLog} />}
-      <Button label={t('common.save')} onPress={saveLog} />
+      <FormFooter hasSaveFailed={save.hasFailed} onSave={saveLog} />
     </>
   );
 

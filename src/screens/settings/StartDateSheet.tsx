@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProgrammeDayLabel } from './useProgrammeDayLabel';
-import { Button } from '../../components/Button';
-import { SaveError } from '../../components/InlineError';
+import { FormFooter } from '../../components/FormFooter';
 import { DateField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -26,12 +25,8 @@ export function StartDateSheet({ onClose }: { onClose: () => void }) {
     save.run(() => updateSettings(app, { programmeStart }), sheet.close);
   }
 
-  const footer = (
-    <>
-      {save.hasFailed && <SaveError onRetry={submitDate} />}
-      <Button label={t('common.save')} onPress={submitDate} />
-    </>
-  );
+  const footer = <FormFooter hasSaveFailed={save.hasFailed} onSave={submitDate} />;
+
   return (
     <Sheet sheet={sheet} title={t('common.startDate')} footer={footer}>
       <DateField

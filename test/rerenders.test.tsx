@@ -12,6 +12,7 @@ import { ExerciseBrowser } from '../src/screens/exercises/ExerciseBrowser';
 import { JournalSearch } from '../src/screens/journal/JournalSearch';
 import { ReadingResults } from '../src/screens/readings/ReadingResults';
 import { AutosaveIndicator } from '../src/screens/reflection/AutosaveIndicator';
+import { ReflectionHeader } from '../src/screens/reflection/ReflectionHeader';
 import { PendingSetRow } from '../src/screens/session/PendingSetRow';
 import { RestBar } from '../src/screens/session/RestBar';
 import { TimerDial } from '../src/screens/timer/TimerDial';
@@ -84,7 +85,16 @@ test('typing a reflection re-renders only its field', async () => {
   );
 });
 
-test('the first keystroke after an autosave also clears "Saved"', async () => {
+test('the first keystroke of a reflection re-renders only its field and the header', async () => {
+  await openFocusedReflection();
+
+  await expectRerenderOnlyIn(
+    () => [...findField(REFLECTION_LABEL), ...findAll(ReflectionHeader)],
+    () => typeText(REFLECTION_LABEL, 'C'),
+  );
+});
+
+test('the first keystroke after an autosave re-renders only its field and "Saved"', async () => {
   await openFocusedReflection();
   typeText(REFLECTION_LABEL, 'Calm');
   await advanceTime(SECOND_MS);
@@ -119,7 +129,7 @@ test.each([
   ['a dose', `/meals/${TODAY}`, ['Add supplement'], 'Dose (optional)'],
   ['a logged set', `/session/${TODAY}`, ['Log set 1', /^Edit set 1/], 'Reps'],
   ['a reminder', '/settings', ['Add reminder'], 'Label (optional)'],
-  ['an own exercise', '/body', ['Library', 'New exercise'], 'Name'],
+  ['a custom exercise', '/body', ['Library', 'New exercise'], 'Name'],
   ['the erase word', '/settings', [/^Erase all data/], 'Type ERASE to confirm'],
 ])('typing %s re-renders only its field', async (_name, url, controlNames, label) => {
   await renderOverAllTabs(url);

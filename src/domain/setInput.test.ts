@@ -6,6 +6,8 @@ import type { SetLog } from './sessions';
 import {
   formatSetInput,
   getPendingInput,
+  getSetFields,
+  listSetRows,
   parseSetInput,
   type PrefillSources,
   type SetDrafts,
@@ -86,8 +88,13 @@ describe('getPendingInput', () => {
       exercise: convertCustomExercise(buildCustomExercise()),
       language: 'en',
     };
-    return [1, 2, 3]
-      .map((setNo) => getPendingInput(prefillSources, sources.drafts ?? {}, setNo))
+    const { item, lastTimeSets: previousSets, exercise } = prefillSources;
+    return listSetRows(item, previousSets)
+      .map(({ setNo, setLog }) =>
+        setLog
+          ? formatSetInput(setLog, getSetFields(exercise), 'en')
+          : getPendingInput(prefillSources, sources.drafts ?? {}, setNo),
+      )
       .map(({ load, reps }) => `${load}x${reps}`);
   }
 
@@ -121,7 +128,7 @@ describe('getPendingInput', () => {
 
   test('prefers the previous set to last time', () => {
     const setLogs = [buildLoggedSet({ loadKg: 62.5 })];
-    expect(listInputs({ lastTimeSets, setLogs }).slice(1)).toEqual(['62.5x8', '62.5x8']);
+    expect(listInputs({ lastTimeSets, setLogs })).toEqual(['62.5x8', '62.5x8', '62.5x8']);
   });
 
   test('prefills only the untouched field of a row', () => {

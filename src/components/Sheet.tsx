@@ -19,7 +19,7 @@ interface SheetProps {
   title: string;
   /** Stays visible above the keyboard while the content scrolls. */
   footer?: ReactNode;
-  /** Called when the user dismisses the sheet, which then asks first. */
+  /** Called on dismissal. True makes the sheet ask before it closes. */
   hasUnsavedInput?: () => boolean;
   /** Keeps the sheet open during work that must not be interrupted. */
   isLocked?: boolean;
@@ -43,9 +43,9 @@ export function Sheet({
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
 
   function confirmDismissal(): boolean {
-    const mustAsk = hasUnsavedInput?.() ?? false;
-    setIsAskingToDiscard(mustAsk);
-    return !mustAsk && !isLocked;
+    const needsConfirmation = hasUnsavedInput?.() ?? false;
+    setIsAskingToDiscard(needsConfirmation);
+    return !needsConfirmation && !isLocked;
   }
 
   function requestClose() {

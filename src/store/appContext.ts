@@ -35,7 +35,7 @@ export interface AppContext {
   clock: StoreApi<ClockState>;
   toast: StoreApi<Toast | null>;
   restCountdown: StoreApi<RestCountdown | null>;
-  setDrafts: StoreApi<SetDraftState>;
+  pendingSets: StoreApi<SetDraftState>;
   notificationPermission: StoreApi<NotificationPermission>;
   ring: StoreApi<RingState>;
   /** Serializes actions that make several dependent writes or Notifier calls. Not re-entrant. */
@@ -50,7 +50,7 @@ export function createAppContext(services: Services): AppContext {
     clock: createClockStore(services.appLifecycle),
     toast: createStore<Toast | null>(() => null),
     restCountdown: createStore<RestCountdown | null>(() => null),
-    setDrafts: createStore(() => ({})),
+    pendingSets: createStore(() => ({})),
     notificationPermission: createStore<NotificationPermission>(() => 'undetermined'),
     ring: createStore(() => INITIAL_RING_STATE),
     runExclusive: createTaskQueue(),

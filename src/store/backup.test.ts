@@ -206,7 +206,7 @@ describe.each([
 
     await replaceRecords(app);
 
-    expect(app.setDrafts.getState()).toEqual({});
+    expect(app.pendingSets.getState()).toEqual({});
   });
 
   test('forgets the ring', async () => {

@@ -1,6 +1,7 @@
 import type { AppContext } from './appContext';
 import { loadAllRecords } from './damage';
 import { requestNotificationPermission } from './notifications';
+import { dismissRest } from './restCountdown';
 import { createSliceListener, ignoreError } from './scheduling';
 import { updateSettings } from './settings';
 import { dismissToast, showToast } from './toast';
@@ -58,8 +59,8 @@ function replaceRecords(
 ): Promise<void> {
   return app.runExclusive(async () => {
     await app.records.replaceAll(records, onProgress);
-    app.restCountdown.setState(null, true);
-    app.setDrafts.setState({}, true);
+    dismissRest(app);
+    app.pendingSets.setState({}, true);
     dismissToast(app);
     await app.services.notifier.cancelNotification(TIMER_NOTIFICATION_ID).catch(ignoreError);
   });

@@ -9,7 +9,7 @@ import { type DayText, isReflectionTooLong } from '../domain/dayEntries';
 const AUTOSAVE_DELAY_MS = 1000;
 const EMPTY_TEXT: DayText = { reflection: '', dayNote: '' };
 
-export type DraftStatus = 'unchanged' | 'pending' | 'saved' | 'failed' | 'too_long';
+type DraftStatus = 'unchanged' | 'pending' | 'saved' | 'failed' | 'too_long';
 
 interface DraftState {
   text: DayText;
@@ -50,7 +50,7 @@ export function selectDraftStatus({ text, writtenText, lastWrite }: DraftState):
   return lastWrite === 'saved' ? 'saved' : 'unchanged';
 }
 
-/** True throughout the typing, because each change of a leave guard re-renders the navigator. */
+/** True while a field has focus, because toggling `usePreventRemove` re-renders the navigator. */
 export function selectMayLoseText(state: DraftState): boolean {
   return state.isFocused || !['unchanged', 'saved'].includes(selectDraftStatus(state));
 }

@@ -14,7 +14,7 @@ export async function openRecords({ records, clock }: AppContext): Promise<void>
   await records.open(toIsoMonth(clock.getState().today));
   if (records.state.getState().status !== 'ready') return;
   void records
-    // Indexing each month in its own slice spares the first Session a scan of the whole history.
+    // Each month is indexed in its own slice, so the first Session does not index all of them.
     .loadHistory((month) =>
       indexSetsByExercise(selectMonth(records.state.getState(), month).setLog),
     )

@@ -19,7 +19,7 @@ export function selectSetDrafts(state: SetDraftState, key: SetKey): SetDrafts {
 }
 
 export function updateSetDraft(app: AppContext, key: SetKey, changes: Partial<SetInput>): void {
-  const drafts = selectSetDrafts(app.setDrafts.getState(), key);
+  const drafts = selectSetDrafts(app.pendingSets.getState(), key);
   const draft = { ...drafts[key.setNo], ...changes };
-  app.setDrafts.setState({ [formatExerciseKey(key)]: { ...drafts, [key.setNo]: draft } });
+  app.pendingSets.setState({ [formatExerciseKey(key)]: { ...drafts, [key.setNo]: draft } });
 }

@@ -42,7 +42,7 @@ export function useActiveItem(items: readonly SessionItem[]): ActiveItem {
     index: isPinned ? cursor.index : findIncompleteIndex(items, cursor.index),
     pinAt: (index) => setCursor({ index, isPinned: true }),
     resumeAt(index) {
-      // Every logged set calls this, and an equal cursor would re-render the session for nothing.
+      // Every logged set calls this, and an equal cursor would cause a redundant render.
       if (index !== cursor.index || cursor.isPinned) setCursor({ index, isPinned: false });
     },
   };

@@ -11,7 +11,7 @@ export function usePendingSet(date: IsoDate, sources: PrefillSources, setNo: num
   const app = useApp();
   const key = { date, exerciseId: sources.exercise.id, setNo };
   const input = useStore(
-    app.setDrafts,
+    app.pendingSets,
     useShallow((state) => getPendingInput(sources, selectSetDrafts(state, key), setNo)),
   );
   return { input, updateInput: (changes: Partial<SetInput>) => updateSetDraft(app, key, changes) };

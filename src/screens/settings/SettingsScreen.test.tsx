@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import appConfig from '../../../app.json';
 import { readStoredRecords } from '../../../test/launchApp';
+import { TODAY } from '../../../test/records';
 import { buildMaxReminders, buildReminder } from '../../../test/reminders';
 import { pressControl, renderApp, setForeground, typeText } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/services';
+import { startRest } from '../../store/restCountdown';
 
 const url = '/settings';
 const reminder = buildReminder();
@@ -58,6 +60,14 @@ describe('preferences', () => {
     expect(await readStoredRecords(services.storage, 'settings')).toMatchObject([
       { restTimerEnabled: false },
     ]);
+  });
+
+  test('switching the rest timer off ends a running countdown', async () => {
+    const { app } = await renderApp({ url });
+    startRest(app, TODAY, 90);
+    await pressControl(/^Rest timer/, 'switch');
+
+    expect(app.restCountdown.getState()).toBeNull();
   });
 
   test('About shows the version of app.json', async () => {

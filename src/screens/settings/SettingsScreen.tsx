@@ -15,7 +15,7 @@ import { useApp } from '../../hooks/useApp';
 import { useSettings } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/formatters';
 import { useFormatter } from '../../i18n/useFormatter';
-import { updateSettings } from '../../store/settings';
+import { setRestTimerEnabled } from '../../store/restCountdown';
 import { saveOrOfferRetry } from '../../store/toast';
 import { APP_VERSION } from '../about/appVersion';
 import { DataSection } from '../backup/DataSection';
@@ -62,9 +62,7 @@ export function SettingsScreen() {
         title={t('settings.restTimer')}
         subtitle={t('settings.restTimerNote')}
         isOn={restTimerEnabled}
-        onChange={(isOn) =>
-          saveOrOfferRetry(app, () => updateSettings(app, { restTimerEnabled: isOn }))
-        }
+        onChange={(isOn) => saveOrOfferRetry(app, () => setRestTimerEnabled(app, isOn))}
       />
 
       <ReminderSection

@@ -3,7 +3,6 @@ import { loadAllRecords } from './damage';
 import { requestNotificationPermission } from './notifications';
 import { dismissRest } from './restCountdown';
 import { createSliceListener, ignoreError } from './scheduling';
-import { updateSettings } from './settings';
 import { dismissToast, showToast } from './toast';
 import { getBundledExercise } from '../content/exercises';
 import { getPractice } from '../content/practices';
@@ -14,7 +13,7 @@ import {
   MAX_BACKUP_BYTES,
   toRestoredRecords,
 } from '../domain/backup';
-import { toIsoDate } from '../domain/dates';
+import { type Timestamp, toIsoDate } from '../domain/dates';
 import type { ProgressListener } from '../domain/progressListener';
 import { EMPTY_RECORDS, flattenRecords, type RecordSet } from '../domain/records';
 import type { PickedFile } from '../services/fileExchange';
@@ -28,8 +27,11 @@ export const BUNDLED_CONTENT: BundledContent = {
   hasPractice: (id) => getPractice(id) !== undefined,
 };
 
-/** Resolves when the share sheet closes. The system does not report whether the user saved. */
-export async function shareBackup(app: AppContext, onProgress?: ProgressListener): Promise<void> {
+/** Resolves to the backup's `createdAt` when the share sheet closes, also after a cancellation. */
+export async function shareBackup(
+  app: AppContext,
+  onProgress?: ProgressListener,
+): Promise<Timestamp> {
   const state = await loadAllRecords(app);
   const createdAt = Date.now();
   const backup = { createdAt, damage: listOmissions(state.damage), records: flattenRecords(state) };
@@ -38,8 +40,7 @@ export async function shareBackup(app: AppContext, onProgress?: ProgressListener
     mimeType: 'application/json',
     text: await encodeBackup(backup, BUNDLED_CONTENT, createSliceListener(onProgress)),
   });
-  // A backup matters most when storage is failing, and the file is complete without this write.
-  await updateSettings(app, { lastBackupAt: createdAt }).catch(ignoreError);
+  return createdAt;
 }
 
 /** Changes nothing. Rejects with a `BackupError` when `file` cannot be restored. */

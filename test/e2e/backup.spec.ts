@@ -35,11 +35,16 @@ test('a saved backup restores after an erase', async ({
   const download = page.waitForEvent('download');
   await pressControl(t('backup.save.confirm'));
   const backupText = await readFile(await (await download).path(), 'utf8');
-  await checkScreen('backup-saved');
-  await pressControl(t('common.close'));
+  await checkScreen('backup-confirmation');
+  await pressControl(t('backup.confirmation.yes'));
+  await expect(page.getByText(t('backup.noBackup'))).toHaveCount(0);
 
   await pressControl(new RegExp(`^${t('backup.erase.title')}`));
   await checkScreen('backup-erase');
+  await pressControl(t('backup.erase.backupFirst'));
+  await expect(page.getByText(t('backup.confirmation.question'))).toBeVisible();
+  await checkScreen('backup-erase-confirmation');
+  await pressControl(t('backup.confirmation.no'));
   await pressControl(t('backup.erase.confirm'));
   await checkScreen('backup-erase-invalid');
   await page.getByRole('textbox').fill(ERASE_WORDS[language]);

@@ -26,11 +26,11 @@ const en = {
   save: {
     title: 'Save a backup',
     contents: 'One file with all your records, reminders and settings.',
-    checkFile: 'The file is ready. Check that it arrived where you sent it.',
     advice:
       'Keep it somewhere other than this phone. It is not encrypted, so anyone who has it can read it.',
     confirm: 'Save backup',
   },
+  confirmation: { question: 'Did the file arrive where you sent it?', no: 'No', yes: 'Yes' },
   restore: {
     title: 'Restore a backup',
     subtitle: 'Replaces the records on this phone',
@@ -101,7 +101,6 @@ const en = {
     subtitle: 'Returns Askesis to its first launch',
     warning: 'This deletes every record, reminder and setting in Askesis. It cannot be undone.',
     backupFirst: 'Save a backup first',
-    checkFile: 'Check that the file is saved before you erase.',
     wordLabel: 'Type {{word}} to confirm',
     wrongWord: 'Type the word {{word}}.',
     confirm: 'Erase everything',
@@ -157,11 +156,11 @@ const de: Translation<typeof en> = {
   save: {
     title: 'Sicherung speichern',
     contents: 'Eine Datei mit all deinen Einträgen, Erinnerungen und Einstellungen.',
-    checkFile: 'Die Datei ist fertig. Prüfe, ob sie an ihrem Ziel angekommen ist.',
     advice:
       'Bewahre sie außerhalb dieses Telefons auf. Sie ist nicht verschlüsselt: Wer sie hat, kann sie lesen.',
     confirm: 'Jetzt sichern',
   },
+  confirmation: { question: 'Ist die Datei an ihrem Ziel angekommen?', no: 'Nein', yes: 'Ja' },
   restore: {
     title: 'Sicherung einspielen',
     subtitle: 'Ersetzt die Einträge auf diesem Telefon',
@@ -241,7 +240,6 @@ const de: Translation<typeof en> = {
     warning:
       'Das löscht alle Einträge, Erinnerungen und Einstellungen in Askesis. Es lässt sich nicht rückgängig machen.',
     backupFirst: 'Vorher sichern',
-    checkFile: 'Prüfe vor dem Löschen, ob die Datei gespeichert ist.',
     wordLabel: 'Gib zur Bestätigung {{word}} ein',
     wrongWord: 'Gib das Wort {{word}} ein.',
     confirm: 'Alles löschen',

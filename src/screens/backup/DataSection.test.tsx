@@ -23,11 +23,41 @@ async function chooseFile(file: PickedFile | null) {
   return services;
 }
 
-test('saving a backup shows its date', async () => {
-  await renderSettings();
+async function shareBackupFile() {
+  const { services } = await renderSettings();
   await pressControl(/^Save a backup/);
   await pressControl('Save backup');
+  return services;
+}
+
+test('a confirmed backup shows its date', async () => {
+  await shareBackupFile();
+  await pressControl('Yes');
+
+  expect(screen.getByText('Last backup: 11 January 2027')).toBeOnTheScreen();
+});
+
+test('an unconfirmed backup is not recorded as the last one', async () => {
+  await shareBackupFile();
   await pressControl('Close');
+
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+});
+
+test('a backup that did not arrive can be saved again', async () => {
+  const services = await shareBackupFile();
+  await pressControl('No');
+  await pressControl('Save backup');
+
+  expect(services.fileExchange.sharedFiles).toHaveLength(2);
+});
+
+test('a confirmation whose write fails can be retried', async () => {
+  const services = await shareBackupFile();
+  services.storage.isWriteFailing = true;
+  await pressControl('Yes');
+  services.storage.isWriteFailing = false;
+  await pressControl('Retry');
 
   expect(screen.getByText('Last backup: 11 January 2027')).toBeOnTheScreen();
 });

@@ -31,7 +31,6 @@ export function EraseSheet({ onClose }: { onClose: () => void }) {
   const word = ERASE_WORDS[useFormatter().language];
   const wordDraft = useTextDraft();
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [wasShared, setWasShared] = useState(false);
   const isConfirmed = useStore(wordDraft, isEraseWord);
   const isBackingUp = backupTask.percent !== null;
 
@@ -58,15 +57,9 @@ export function EraseSheet({ onClose }: { onClose: () => void }) {
       <Text color={colors.textSecondary}>{t('backup.erase.warning')}</Text>
       <OmissionNotice />
       <View style={styles.backup}>
-        <BackupButton
-          variant="outline"
-          label={t('backup.erase.backupFirst')}
-          task={backupTask}
-          onShared={() => setWasShared(true)}
-        />
+        <BackupButton variant="outline" label={t('backup.erase.backupFirst')} task={backupTask} />
         <Text variant="caption" color={colors.textTertiary} isCentered>
-          {/* A cancelled share sheet cannot be told from a saved file. */}
-          {wasShared ? t('backup.erase.checkFile') : lastBackupLabel}
+          {lastBackupLabel}
         </Text>
       </View>
       <DraftField

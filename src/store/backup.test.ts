@@ -55,11 +55,12 @@ describe('a backup', () => {
     expect((await createAndReadBackup(app, services)).records.dayEntry).toEqual(dayEntry);
   });
 
-  test('rejects when sharing fails', async () => {
+  test('is not recorded as the last one when sharing fails', async () => {
     const { app, services } = await launchWithData();
     jest.spyOn(services.fileExchange, 'shareFile').mockRejectedValue(new Error('Sharing failed'));
 
     await expect(finishSlices(shareBackup(app))).rejects.toThrow('Sharing failed');
+    expect(getSettings(app)?.lastBackupAt).toBeNull();
   });
 
   test('succeeds while storage refuses writes', async () => {

@@ -8,7 +8,7 @@ import { Field } from '../src/components/Field';
 import { Header } from '../src/components/Header';
 import { SearchField } from '../src/components/SearchField';
 import { SECOND_MS } from '../src/domain/dates';
-import { ExerciseBrowser } from '../src/screens/exercises/ExerciseBrowser';
+import { ExerciseResults } from '../src/screens/exercises/ExerciseResults';
 import { JournalSearch } from '../src/screens/journal/JournalSearch';
 import { ReadingResults } from '../src/screens/readings/ReadingResults';
 import { AutosaveIndicator } from '../src/screens/reflection/AutosaveIndicator';
@@ -144,7 +144,12 @@ test.each([
 test.each([
   ['the journal', '/journal', 'Search your reflections', [JournalSearch]],
   ['the readings', '/readings', 'Search the readings', [SearchField, ReadingResults, Header]],
-  ['the exercises', `/exercises/choose?date=${TODAY}`, 'Search exercises', [ExerciseBrowser]],
+  [
+    'the exercises',
+    `/exercises/choose?date=${TODAY}`,
+    'Search exercises',
+    [SearchField, ExerciseResults],
+  ],
 ])(
   'searching %s re-renders only the field and the results',
   async (_name, url, label, components) => {
